@@ -1,0 +1,3 @@
+export function getJsonByteCount(value) {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}
