@@ -1,4 +1,5 @@
 export * from './errors.js';
+export * from './fileNames.js';
 export * from './json.js';
 export * from './limits.js';
 export * from './members.js';

@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import { useWorkspaceServices } from './useWorkspaceServices.js';
+
+export function useLogoUri() {
+  return useStore(useWorkspaceServices().logos.state, (state) => state.logoUri);
+}

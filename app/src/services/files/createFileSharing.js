@@ -1,0 +1,35 @@
+// The system shares and saves a file under its on-disk name, so each file is first copied to a readable name.
+import { sanitiseBaseName } from '@workmark/domain';
+
+const COPY_DIRECTORY = 'shared';
+
+export function createFileSharing({ crypto, files, sharing }) {
+  async function createNamedCopy({ uri, fileName }) {
+    const extensionIndex = fileName.lastIndexOf('.');
+    const safeName = sanitiseBaseName(fileName.slice(0, extensionIndex)) + fileName.slice(extensionIndex);
+    const copyUri = files.getCacheUri(`${COPY_DIRECTORY}/${crypto.createUuid()}/${safeName}`);
+    await files.copy(uri, copyUri);
+    return copyUri;
+  }
+
+  // The copy stays until `removeCopies`: the receiving app may read it after the share sheet closes.
+  async function shareFile({ uri, fileName, mimeType, anchor }) {
+    await sharing.shareFile({ uri: await createNamedCopy({ uri, fileName }), mimeType, anchor });
+  }
+
+  async function saveFiles(namedFiles) {
+    const copyUris = [];
+    try {
+      for (const namedFile of namedFiles) copyUris.push(await createNamedCopy(namedFile));
+      return await sharing.saveFiles(copyUris);
+    } finally {
+      for (const copyUri of copyUris) await files.remove(copyUri);
+    }
+  }
+
+  function removeCopies() {
+    return files.removeDirectory(files.getCacheUri(COPY_DIRECTORY));
+  }
+
+  return { shareFile, saveFiles, removeCopies };
+}

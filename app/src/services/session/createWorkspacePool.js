@@ -1,0 +1,91 @@
+// The running workspaces of the signed-in user, and the register of workspaces that have data on this device.
+// A workspace keeps running after the user switches to another, so its uploads finish.
+import { openWorkspaceServices } from '../workspace/openWorkspaceServices.js';
+import { createScopeId } from './openAccountStorage.js';
+
+/** @param {(error: Error, request: { token: string, workspaceId: string }) => void} options.onAuthError */
+export function createWorkspacePool({ platform, accountStorage, onAuthError }) {
+  const entries = new Map();
+
+  function setLocalWorkspace(scopeId, localWorkspace) {
+    const localWorkspaces = new Map(accountStorage.getAccount().localWorkspaces.map((item) => [item.scopeId, item]));
+    if (localWorkspace) localWorkspaces.set(scopeId, { scopeId, ...localWorkspace });
+    else localWorkspaces.delete(scopeId);
+    return accountStorage.updateAccount({ localWorkspaces: [...localWorkspaces.values()] });
+  }
+
+  async function createEntry(membership) {
+    const { email, workspaceId } = membership;
+    // By e-mail, because a user's id changes when a server restore loses the user.
+    const scopeId = await createScopeId(platform, email, workspaceId);
+    const token = accountStorage.getToken();
+    const handleAuthError = (error) => onAuthError(error, { token, workspaceId });
+    const services = await openWorkspaceServices({
+      platform,
+      scopeId,
+      membership,
+      token,
+      onAuthError: handleAuthError,
+    });
+    return { scopeId, membership, services };
+  }
+
+  async function startWorkspace(membership) {
+    if (!entries.has(membership.workspaceId)) {
+      const entry = await createEntry(membership);
+      await setLocalWorkspace(entry.scopeId, { membership, retainedWork: null });
+      entries.set(membership.workspaceId, entry);
+      entry.services.start();
+    }
+    return entries.get(membership.workspaceId).services;
+  }
+
+  async function takeStoppedEntry(membership) {
+    const entry = entries.get(membership.workspaceId) ?? (await createEntry(membership));
+    entries.delete(membership.workspaceId);
+    await entry.services.stop();
+    return entry;
+  }
+
+  /** Stops the workspace and deletes its local data, except pending work. Resolves to a summary of that work. */
+  async function releaseWorkspace(membership) {
+    const { scopeId, services } = await takeStoppedEntry(membership);
+    const { id: workspaceId, name: workspaceName } = services.store.state.getState().workspace;
+    const pendingWork = await services.deleteConfirmedData();
+    const retainedWork = {
+      workspaceId,
+      workspaceName,
+      scopeId,
+      photoCount: pendingWork?.photoCount ?? 0,
+      changeCount: pendingWork ? pendingWork.changeCount + pendingWork.rejectedCount : 0,
+    };
+    await setLocalWorkspace(scopeId, pendingWork && { membership, retainedWork });
+    return retainedWork;
+  }
+
+  /** Stops the workspace and deletes all of its local data, for a workspace that its user has deleted. */
+  async function deleteWorkspace(membership) {
+    const { scopeId, services } = await takeStoppedEntry(membership);
+    await services.deleteLocalData();
+    await setLocalWorkspace(scopeId, null);
+  }
+
+  /** Stops every workspace and keeps its data. */
+  async function stopAll() {
+    for (const membership of listMemberships()) await takeStoppedEntry(membership);
+  }
+
+  function listMemberships() {
+    return [...entries.values()].map((entry) => entry.membership);
+  }
+
+  function listServices() {
+    return [...entries.values()].map((entry) => entry.services);
+  }
+
+  function getMembership(workspaceId) {
+    return entries.get(workspaceId)?.membership;
+  }
+
+  return { startWorkspace, releaseWorkspace, deleteWorkspace, stopAll, listMemberships, listServices, getMembership };
+}

@@ -1,0 +1,61 @@
+// The store operations that a user's actions cause.
+import { parseMutation } from '@workmark/domain';
+import { applyNewMutations } from './localMutations.js';
+import { getUploadId, toPendingEntry } from './outboxEntries.js';
+
+export function createEditOperations({ platform, view, pendingWork, history, getCorrectedTimeMs }) {
+  let latestSequence = Math.max(history.getLatestSequence(), view.listOutbox().at(-1)?.sequence ?? 0);
+
+  function assignSequence(item) {
+    latestSequence += 1;
+    return { ...item, sequence: latestSequence };
+  }
+
+  /**
+   * Appends `edits` to the outbox in one durable batch, then shows them. Stores nothing if a rule refuses one.
+   *
+   * @param {{ type: string, recordId: string, fields?: object }[]} edits
+   * @param {object[]} [options.uploadTasks] Stored in the same batch. A task replaces the capture draft with its id.
+   */
+  async function commit(edits, { uploadTasks = [] } = {}) {
+    const updatedAt = new Date(getCorrectedTimeMs()).toISOString();
+    const newMutations = edits.map((edit) => parseMutation({ ...edit, id: platform.crypto.createUuid(), updatedAt }));
+    const visibleRecords = await view.loadProjects(view.listPhotoProjectIds(newMutations));
+    const { records, mutations } = await applyNewMutations(visibleRecords, newMutations, visibleRecords.actor);
+    await pendingWork.update({
+      outbox: { put: mutations.map((mutation) => toPendingEntry(assignSequence({ mutation }))) },
+      uploadTasks: { put: uploadTasks.map(assignSequence) },
+      captureDrafts: { remove: uploadTasks },
+    });
+    view.publish(records);
+  }
+
+  function listRejectedEntries(mutationIds) {
+    return view.listOutbox().filter(({ id, status }) => status === 'rejected' && mutationIds.includes(id));
+  }
+
+  async function retryRejected(mutationIds) {
+    await pendingWork.update({ outbox: { put: listRejectedEntries(mutationIds).map(toPendingEntry) } });
+    await view.rebuild();
+  }
+
+  /** A rejected `photo.create` stays, because this device holds the only copy of its photo. */
+  async function discardRejected(mutationIds) {
+    const entries = listRejectedEntries(mutationIds).filter(({ mutation }) => mutation.type !== 'photo.create');
+    const tasks = entries.map(({ mutation }) => pendingWork.collections.uploadTasks.get(getUploadId(mutation)));
+    await pendingWork.update({ outbox: { remove: entries }, uploadTasks: { remove: tasks.filter(Boolean) } });
+    view.publish();
+  }
+
+  async function loadProjectPhotos(projectId) {
+    if (!view.state.getState().photosByProject.has(projectId)) view.publish(await view.loadProjects([projectId]));
+  }
+
+  /** @param {{ put?: object[], remove?: object[] }} changes */
+  async function updateCaptureDrafts(changes) {
+    await pendingWork.update({ captureDrafts: changes });
+    view.publish();
+  }
+
+  return { commit, retryRejected, discardRejected, loadProjectPhotos, updateCaptureDrafts };
+}
