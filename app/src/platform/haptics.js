@@ -1,0 +1,7 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+export const haptics = {
+  triggerImpact() {
+    impactAsync(ImpactFeedbackStyle.Medium);
+  },
+};
