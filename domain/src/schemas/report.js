@@ -5,6 +5,7 @@ import {
   idSchema,
   optionalLineSchema,
   optionalTextSchema,
+  requiredLineSchema,
   sha256Schema,
   timestampSchema,
   titleSchema,
@@ -21,6 +22,10 @@ export const reportOptionsSchema = z.object({
   showPairs: z.boolean().default(false),
   photoIds: z.array(idSchema).max(LIMITS.reportPhotoCount),
 });
+
+export const reportTextSchema = reportOptionsSchema.pick({ title: true, summary: true });
+
+export const signerSchema = z.object({ name: requiredLineSchema });
 
 export const reportSchema = reportOptionsSchema.extend({
   projectId: idSchema,

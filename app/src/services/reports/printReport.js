@@ -1,0 +1,85 @@
+// Prints a snapshot in batches of whole pages and merges the batches into one PDF.
+import { ParseSpeeds, PDFDocument } from 'pdf-lib';
+import { paginateReport } from '../../reports/paginateReport.js';
+import { renderPageHtml, renderReportHtml } from '../../reports/renderReportHtml.js';
+import { AppError } from '../errors.js';
+import { throwIfCancelled } from './cancellation.js';
+
+/** Android's WebView discards HTML above about 15.5 MB. */
+export const MAX_BATCH_BYTES = 8_000_000;
+
+const PDF_CREATOR = 'Workmark';
+
+/**
+ * @param images The result of `resolveReportImages`.
+ * @returns {Promise<{ bytes: Uint8Array, pageCount: number }>}
+ */
+export async function printReport(platform, { snapshot, images, signal, onProgress }) {
+  const pages = paginateReport(snapshot);
+  const pdf = await createPdf(snapshot);
+  const emitProgress = () =>
+    onProgress?.({ step: 'printing', completedCount: pdf.getPageCount(), totalCount: pages.length });
+
+  async function appendBatch(pageHtmls) {
+    const batchPdf = await printHtml(platform, renderReportHtml(snapshot, pageHtmls));
+    throwIfCancelled(signal);
+    if (batchPdf.getPageCount() !== pageHtmls.length) {
+      const message = `page count mismatch: expected ${pageHtmls.length}, printed ${batchPdf.getPageCount()}`;
+      throw new AppError('print_failed', message);
+    }
+    for (const page of await pdf.copyPages(batchPdf, batchPdf.getPageIndices())) pdf.addPage(page);
+    emitProgress();
+  }
+
+  const emptyBatchBytes = getUtf8ByteCount(renderReportHtml(snapshot, []));
+  let batch = { pageHtmls: [], byteCount: emptyBatchBytes };
+  emitProgress();
+  for (const [pageIndex, page] of pages.entries()) {
+    throwIfCancelled(signal);
+    const pageImages = await readPageImages(platform.files, page, images);
+    const pageHtml = renderPageHtml({ snapshot, pages, pageIndex, images: pageImages });
+    const pageBytes = getUtf8ByteCount(pageHtml);
+    if (batch.byteCount + pageBytes > MAX_BATCH_BYTES) {
+      await appendBatch(batch.pageHtmls);
+      batch = { pageHtmls: [], byteCount: emptyBatchBytes };
+    }
+    batch.pageHtmls.push(pageHtml);
+    batch.byteCount += pageBytes;
+  }
+  await appendBatch(batch.pageHtmls);
+
+  return { bytes: await pdf.save({ objectsPerTick: ParseSpeeds.Fast }), pageCount: pages.length };
+}
+
+async function createPdf({ title, branding, generatedAt }) {
+  const pdf = await PDFDocument.create({ updateMetadata: false });
+  pdf.setTitle(title, { showInWindowTitleBar: true });
+  pdf.setAuthor(branding.name);
+  pdf.setCreator(PDF_CREATOR);
+  pdf.setCreationDate(new Date(generatedAt));
+  pdf.setLanguage('en-GB');
+  return pdf;
+}
+
+async function printHtml({ printer, files }, html) {
+  const { uri } = await printer.printToFile(html);
+  try {
+    return await PDFDocument.load(await files.readBytes(uri), { parseSpeed: ParseSpeeds.Fast });
+  } finally {
+    await files.remove(uri);
+  }
+}
+
+// The print engines cannot load file:// images, so each image is inlined as a data URI.
+async function readPageImages(files, page, { logoUri, urisByPhotoId }) {
+  const photos = new Map();
+  for (const { id, hasImage } of page.photos) {
+    if (hasImage) photos.set(id, `data:image/jpeg;base64,${await files.readBase64(urisByPhotoId.get(id))}`);
+  }
+  const hasLogo = page.type === 'cover' && logoUri !== null;
+  return { photos, logo: hasLogo ? `data:image/png;base64,${await files.readBase64(logoUri)}` : null };
+}
+
+function getUtf8ByteCount(text) {
+  return new TextEncoder().encode(text).length;
+}
