@@ -1,17 +1,21 @@
 import './global.css';
 import './src/i18n/i18n.js';
-import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useAppFonts } from './src/hooks/useAppFonts.js';
+import AppServicesProvider from './src/context/AppServicesProvider.js';
+import AppRoot from './src/navigation/AppRoot.js';
 
-export default function App() {
-  const areFontsSettled = useAppFonts();
+/** `platform` supplies every device capability and the API address. */
+export default function App({ platform }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <KeyboardProvider>{areFontsSettled && <View className="flex-1" />}</KeyboardProvider>
+        <KeyboardProvider>
+          <AppServicesProvider platform={platform}>
+            <AppRoot />
+          </AppServicesProvider>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -88,6 +88,7 @@ export const RADII = { badge: 8, thumbnail: 10, tile: 12, input: 14, card: 16, s
 
 export const SHADOWS = {
   card: { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.04)' },
+  selected: { boxShadow: `0 0 0 1px ${SHARED_COLOURS.accent}` },
   floating: { boxShadow: '0 8px 30px rgba(0, 0, 0, 0.16)' },
   accent: { boxShadow: '0 6px 18px rgba(242, 195, 27, 0.35)' },
 };
@@ -98,4 +99,14 @@ export const LAYOUT = {
   formMaxWidth: 560,
   navigationPillHeight: 62,
   floatingButtonSize: 60,
+};
+
+/** The preset accent colours for a workspace's reports. */
+export const ACCENT_SWATCHES = {
+  yellow: SHARED_COLOURS.accent,
+  orange: '#E8590C',
+  red: '#C62828',
+  blue: '#14508C',
+  green: '#1B7A34',
+  black: '#1E1E1E',
 };

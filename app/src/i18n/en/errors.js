@@ -1,1 +1,54 @@
-export const errors = {};
+export const errors = {
+  title: 'Something went wrong',
+  field: {
+    required: 'Fill this in to continue',
+    tooShort: 'Use at least {{minimum}} characters',
+    tooLong: 'Use {{maximum}} characters or fewer',
+    invalid: 'Check this and try again',
+  },
+  format: {
+    email: 'Enter a full address, like office@acme.co.uk',
+    phone: 'Enter a phone number, like 0113 496 0123',
+    website: 'Enter a web address, like acme.co.uk',
+    colour: 'Enter a colour code, like #14508C',
+    signInCode: 'Enter all six digits',
+  },
+  codes: {
+    network: "Can't reach the server, try again",
+    timeout: "Can't reach the server, try again",
+    invalid_response: 'This network isn’t letting us through. If the Wi-Fi has a sign-in page, open that first.',
+    disk_full: 'This phone is out of space. Free some up and try again.',
+    unknown: 'That didn’t work. Please try again.',
+
+    code_invalid: 'That code isn’t right. Check the e-mail and try again.',
+    code_expired: 'That code has expired. Ask for a new one.',
+    code_voided: 'Too many wrong tries. Ask for a new code.',
+    rate_limited: 'Too many tries for now. Wait a while, then try again.',
+    mail_unavailable: 'We couldn’t send the e-mail. Try again in a few minutes.',
+    unauthorized: 'You’ve been signed out. Sign in again to carry on.',
+
+    forbidden: 'Your role doesn’t allow this. Ask an owner of the company.',
+    member_removed: 'You’re no longer a member of this company.',
+    already_member: 'That person is already in your team.',
+    last_owner: 'A company needs an owner. Make someone else an owner first.',
+    invite_expired: 'That invite has expired. Ask the company to send it again.',
+    confirmation_required: 'Type the company’s name to confirm.',
+
+    hash_mismatch: 'The file that arrived didn’t match the original, so the server refused it.',
+    hash_conflict: 'The server already holds a different file for this.',
+    invalid_image: 'That file isn’t a picture we can read. Choose a PNG or JPEG.',
+    too_large: 'That file is too large.',
+    file_missing: 'The file is no longer on this phone.',
+    storage_unavailable: 'The server can’t store files at the moment.',
+    storage_full: 'The server is out of space. Tell whoever looks after it.',
+
+    invalid_mutation: 'Some of these details aren’t valid.',
+    not_found: 'That no longer exists. Someone may have deleted it.',
+    record_exists: 'That has already been added.',
+    customer_has_projects: 'This customer has projects, so can’t be deleted.',
+    site_has_projects: 'This site has projects, so can’t be removed.',
+    site_customer_mismatch: 'That site belongs to another customer.',
+    project_not_empty: 'This project has photos or reports, so can’t be deleted. Archive it instead.',
+    photo_purged: 'This photo was deleted more than 30 days ago and can’t be restored.',
+  },
+};

@@ -1,1 +1,15 @@
-export const authRoutes = {};
+import DeleteAccountScreen from '../settings/account/DeleteAccountScreen.js';
+import SignInCodeScreen from './SignInCodeScreen.js';
+import SignInScreen from './SignInScreen.js';
+import WorkspaceSetupScreen from './WorkspaceSetupScreen.js';
+
+export const authRoutes = {
+  SignIn: { component: SignInScreen },
+  SignInCode: { component: SignInCodeScreen },
+};
+
+/** For a signed-in user who has no workspace. */
+export const setupRoutes = {
+  WorkspaceSetup: { component: WorkspaceSetupScreen },
+  DeleteAccount: { component: DeleteAccountScreen },
+};

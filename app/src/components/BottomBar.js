@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { useBottomOffsets } from '../hooks/useBottomOffsets.js';
+import AppText from './AppText.js';
+
+/** A row of buttons above the home bar; give each `className="flex-1"`. `isNarrow` matches a form's column. */
+export default function BottomBar({ note, isNarrow = false, children }) {
+  const { aboveHomeBar } = useBottomOffsets();
+  return (
+    <View className="border-t border-border bg-page pt-3" style={{ paddingBottom: aboveHomeBar }}>
+      <View className={`w-full gap-2 self-center px-gutter ${isNarrow ? 'max-w-form' : ''}`}>
+        {Boolean(note) && (
+          <AppText variant="meta" tone="secondary" className="text-center">
+            {note}
+          </AppText>
+        )}
+        <View className="flex-row gap-2.5">{children}</View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { Pressable } from 'react-native';
+import { LAYOUT, SHADOWS } from '../constants/theme.js';
+import { useBottomOffsets } from '../hooks/useBottomOffsets.js';
+import Icon from './Icon.js';
+
+const SIZE = { width: LAYOUT.floatingButtonSize, height: LAYOUT.floatingButtonSize };
+
+/** The "+" button. It positions itself above the navigation pill. */
+export default function FloatingButton({ label, onPress }) {
+  const { abovePill } = useBottomOffsets();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className="absolute right-5 items-center justify-center rounded-full bg-accent active:opacity-80"
+      style={[SIZE, SHADOWS.accent, { bottom: abovePill }]}
+    >
+      <Icon name="add" size={30} tone="on-accent" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import AppText from './AppText.js';
+import Card from './Card.js';
+import Icon from './Icon.js';
+import IconTile from './IconTile.js';
+
+/** `left` stands in for the icon tile and `right` for the chevron. `children` go under the subtitle. */
+export default function ListRow({
+  title,
+  subtitle,
+  subtitleTone = 'secondary',
+  icon,
+  left,
+  right,
+  isDestructive = false,
+  onPress,
+  className = '',
+  children,
+  ...cardProps
+}) {
+  const label = [title, subtitle].filter(Boolean).join(', ');
+  return (
+    <Card
+      onPress={onPress}
+      accessibilityLabel={onPress ? label : undefined}
+      className={`min-h-[70px] flex-row items-center gap-3 p-3 ${className}`}
+      {...cardProps}
+    >
+      {icon ? <IconTile icon={icon} isDestructive={isDestructive} /> : left}
+      <View className="flex-1 gap-px">
+        <AppText variant="rowTitle" tone={isDestructive ? 'danger-ink' : 'ink'} numberOfLines={2}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="meta" tone={subtitleTone} numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {right ?? (onPress && <Icon name="chevron-forward" size={18} />)}
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { LAYOUT, SHADOWS } from '../constants/theme.js';
+import { useBottomOffsets } from '../hooks/useBottomOffsets.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import ThemeScope from './ThemeScope.js';
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', left: LAYOUT.gutter, right: LAYOUT.gutter, alignItems: 'center' },
+  withAction: { pointerEvents: 'box-none' },
+  withoutAction: { pointerEvents: 'none' },
+});
+
+/** Dark in both themes. It floats above the navigation pill, a bottom bar and the keyboard. */
+export default function Toast({ message, isError, actionLabel, onActionPress }) {
+  const { abovePill } = useBottomOffsets();
+  return (
+    <KeyboardStickyView
+      style={[styles.frame, actionLabel ? styles.withAction : styles.withoutAction, { bottom: abovePill }]}
+    >
+      <ThemeScope scheme="dark" className="max-w-full">
+        <View
+          role="alert"
+          className="max-w-form flex-row items-center gap-2.5 rounded-card border border-border bg-fill px-4"
+          style={SHADOWS.floating}
+        >
+          <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tone={isError ? 'danger-ink' : 'success-ink'} />
+          <AppText variant="small" className="shrink py-3.5">
+            {message}
+          </AppText>
+          {actionLabel && (
+            <Pressable
+              role="button"
+              aria-label={actionLabel}
+              onPress={onActionPress}
+              className="min-h-11 min-w-11 justify-center pl-3 active:opacity-60"
+            >
+              <AppText variant="rowTitle" tone="link">
+                {actionLabel}
+              </AppText>
+            </Pressable>
+          )}
+        </View>
+      </ThemeScope>
+    </KeyboardStickyView>
+  );
+}

@@ -1,0 +1,43 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import ConfirmProvider from '../components/ConfirmProvider.js';
+import { TABS } from '../constants/tabs.js';
+import { useLayout } from '../hooks/useLayout.js';
+import { useTheme } from '../hooks/useTheme.js';
+
+const Stack = createNativeStackNavigator();
+
+// Android's threshold for a large screen.
+const MIN_ROTATING_EDGE = 600;
+const TAB_OPTIONS = { animation: 'none', gestureEnabled: false };
+
+function getRouteOptions(name, options) {
+  const isTab = TABS.some(({ routeName }) => routeName === name);
+  return isTab ? { ...TAB_OPTIONS, ...options } : options;
+}
+
+/** `routes` is `{ Name: { component, options? } }`. `initialRoutes` is the starting stack, `[{ name, params? }]`. */
+export default function StackNavigator({ routes, initialRoutes }) {
+  const { t } = useTranslation();
+  const { colours, isDark } = useTheme();
+  const { width, height } = useLayout();
+  const screenOptions = {
+    title: t('common.appName'),
+    headerShown: false,
+    contentStyle: { backgroundColor: colours.page },
+    orientation: Math.min(width, height) >= MIN_ROTATING_EDGE ? 'default' : 'portrait_up',
+  };
+
+  return (
+    <ConfirmProvider>
+      <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme} initialState={{ routes: initialRoutes }}>
+        <Stack.Navigator screenOptions={screenOptions}>
+          {Object.entries(routes).map(([name, { component, options }]) => (
+            <Stack.Screen key={name} name={name} component={component} options={getRouteOptions(name, options)} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ConfirmProvider>
+  );
+}

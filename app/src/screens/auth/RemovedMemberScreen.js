@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner.js';
+import BottomBar from '../../components/BottomBar.js';
+import Button from '../../components/Button.js';
+import EmptyState from '../../components/EmptyState.js';
+import Screen from '../../components/Screen.js';
+import ScrollColumn from '../../components/ScrollColumn.js';
+import { useAppServices } from '../../hooks/useAppServices.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useSavePhotos } from '../../hooks/useSavePhotos.js';
+import { describePendingWork } from '../../i18n/describePendingWork.js';
+
+export default function RemovedMemberScreen({ notice }) {
+  const { t } = useTranslation();
+  const { session } = useAppServices();
+  const { runAction } = useAsyncAction();
+  const { savePhotos, isSaving } = useSavePhotos(() => session.saveRetainedPhotos(notice.workspaceId));
+  const work = describePendingWork(notice);
+  const hasPhotos = notice.photoCount > 0;
+
+  return (
+    <Screen>
+      <ScrollColumn bottomOffset={0}>
+        <EmptyState
+          icon="person-remove-outline"
+          title={t('auth.removed.title', { company: notice.workspaceName })}
+          message={t('auth.removed.message')}
+        />
+        {work && (
+          <Banner
+            tone="success"
+            icon="shield-checkmark-outline"
+            title={t('auth.removed.pendingTitle', { work })}
+            message={t('auth.removed.pendingMessage')}
+          />
+        )}
+      </ScrollColumn>
+      <BottomBar isNarrow>
+        <Button
+          variant={hasPhotos ? 'secondary' : 'primary'}
+          label={t('auth.removed.continue')}
+          onPress={() => runAction(session.dismissRemovalNotice)}
+          className="flex-auto"
+        />
+        {hasPhotos && (
+          <Button
+            icon="download-outline"
+            label={t('auth.removed.savePhotos')}
+            isLoading={isSaving}
+            onPress={savePhotos}
+            className="flex-auto"
+          />
+        )}
+      </BottomBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ActionSheet from '../../components/ActionSheet.js';
+import AppText from '../../components/AppText.js';
+import Avatar from '../../components/Avatar.js';
+import ListRow from '../../components/ListRow.js';
+import { useActor } from '../../hooks/useActor.js';
+import { useAppServices } from '../../hooks/useAppServices.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useConfirm } from '../../hooks/useConfirm.js';
+import { useMemberships } from '../../hooks/useMemberships.js';
+import { usePendingWork } from '../../hooks/usePendingWork.js';
+import { usePlatform } from '../../hooks/usePlatform.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useWorkspaceServices } from '../../hooks/useWorkspaceServices.js';
+import { describePendingWork } from '../../i18n/describePendingWork.js';
+import Section from './Section.js';
+import { getOwnership } from './team/teamMembers.js';
+import { useMembers } from './team/useMembers.js';
+
+function SwitchCompanyRow() {
+  const { t } = useTranslation();
+  const { session } = useAppServices();
+  const { runAction } = useAsyncAction();
+  const currentWorkspaceId = useWorkspaceServices().workspaceId;
+  const memberships = useMemberships('active');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  if (memberships.length < 2) return null;
+
+  const actions = memberships.map(({ workspaceId, workspaceName, role }) => ({
+    key: workspaceId,
+    label: workspaceName,
+    description: t(`common.roles.${role}`),
+    left: <Avatar name={workspaceName} />,
+    isSelected: workspaceId === currentWorkspaceId,
+    onPress: () => runAction(() => session.switchWorkspace(workspaceId)),
+  }));
+  return (
+    <>
+      <ListRow
+        icon="swap-horizontal-outline"
+        title={t('settings.switchCompany.title')}
+        subtitle={t('settings.switchCompany.hint', { count: memberships.length })}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ActionSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={t('settings.switchCompany.title')}
+        actions={actions}
+      />
+    </>
+  );
+}
+
+export default function AccountSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { device } = usePlatform();
+  const { session } = useAppServices();
+  const { runAction } = useAsyncAction();
+  const requestConfirmation = useConfirm();
+  const { email } = useSession((state) => state.user);
+  const company = useRecords((state) => state.workspace.name);
+  const ownership = getOwnership(useActor(), useMembers());
+  const work = describePendingWork(usePendingWork());
+  const messageKey = work ? 'pendingMessage' : 'message';
+
+  function handleSignOut() {
+    requestConfirmation({
+      title: t('settings.signOut.title'),
+      message: t(`settings.signOut.${messageKey}`, { work, email }),
+      confirmLabel: t('settings.signOut.label'),
+      onConfirm: () => runAction(session.signOut),
+    });
+  }
+
+  function handleLeave() {
+    requestConfirmation({
+      title: t('settings.leave.title', { company }),
+      message: t(`settings.leave.${messageKey}`, { work }),
+      confirmLabel: t('settings.leave.confirm'),
+      isDestructive: true,
+      onConfirm: () => runAction(session.leaveWorkspace),
+    });
+  }
+
+  function handleDeleteAccount() {
+    navigation.navigate(
+      'DeleteAccount',
+      ownership === 'soleMember' ? { deletedCompany: company } : { pendingWork: work },
+    );
+  }
+
+  function explainHandOver() {
+    requestConfirmation({
+      title: t('settings.deleteAccount.handOverTitle'),
+      message: t('settings.deleteAccount.handOverMessage', { company }),
+      confirmLabel: t('settings.deleteAccount.openTeam'),
+      onConfirm: () => navigation.navigate('Team'),
+    });
+  }
+
+  const mustHandOver = ownership === 'soleOwner';
+  return (
+    <Section title={t('settings.sections.account')}>
+      <SwitchCompanyRow />
+      <ListRow icon="log-out-outline" title={t('settings.signOut.label')} subtitle={email} onPress={handleSignOut} />
+      {ownership !== 'soleMember' && (
+        <ListRow
+          icon="walk-outline"
+          title={t('settings.leave.label')}
+          subtitle={company}
+          onPress={mustHandOver ? explainHandOver : handleLeave}
+        />
+      )}
+      <ListRow
+        icon="trash-outline"
+        title={t('settings.deleteAccount.title')}
+        isDestructive
+        onPress={mustHandOver ? explainHandOver : handleDeleteAccount}
+      />
+      <AppText variant="meta" tone="muted" className="mt-3 text-center">
+        {t('settings.version', { version: device.appVersion })}
+      </AppText>
+    </Section>
+  );
+}

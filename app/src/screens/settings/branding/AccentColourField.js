@@ -1,0 +1,69 @@
+import { colord } from 'colord';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+import Icon from '../../../components/Icon.js';
+import SectionLabel from '../../../components/SectionLabel.js';
+import { ACCENT_SWATCHES } from '../../../constants/theme.js';
+import { useTheme } from '../../../hooks/useTheme.js';
+import ColourSheet from './ColourSheet.js';
+
+function Swatch({ colour, icon, ...pressableProps }) {
+  return (
+    <Pressable
+      className="h-11 w-11 items-center justify-center rounded-full border border-border active:opacity-70"
+      style={{ backgroundColor: colour }}
+      {...pressableProps}
+    >
+      {icon && <Icon name={icon} tone={colord(colour).isDark() ? 'white' : 'on-accent'} />}
+    </Pressable>
+  );
+}
+
+export default function AccentColourField({ control }) {
+  const { t } = useTranslation();
+  const { colours } = useTheme();
+  const { value, onChange } = useController({ control, name: 'accentColour' }).field;
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isCustom = !Object.values(ACCENT_SWATCHES).includes(value);
+
+  return (
+    <View>
+      <SectionLabel className="mb-2">{t('branding.accentColour')}</SectionLabel>
+      <View className="flex-row gap-[7px]">
+        <ScrollView
+          role="radiogroup"
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          className="grow-0"
+          contentContainerClassName="gap-[7px]"
+        >
+          {Object.entries(ACCENT_SWATCHES).map(([name, colour]) => (
+            <Swatch
+              key={name}
+              role="radio"
+              aria-label={t(`branding.colours.${name}`)}
+              aria-checked={colour === value}
+              colour={colour}
+              icon={colour === value ? 'checkmark' : null}
+              onPress={() => onChange(colour)}
+            />
+          ))}
+        </ScrollView>
+        <Swatch
+          role="button"
+          aria-label={t('branding.customColour')}
+          aria-selected={isCustom}
+          colour={isCustom ? value : colours.fill}
+          icon="eyedrop-outline"
+          onPress={() => setIsSheetVisible(true)}
+        />
+      </View>
+      {isSheetVisible && (
+        <ColourSheet initialColour={value} onSelect={onChange} onClose={() => setIsSheetVisible(false)} />
+      )}
+    </View>
+  );
+}

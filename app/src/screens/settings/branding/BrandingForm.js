@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { brandingSchema, LIMITS } from '@workmark/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button.js';
+import FormField from '../../../components/FormField.js';
+import FormIntroduction from '../../../components/FormIntroduction.js';
+import FormScreen from '../../../components/FormScreen.js';
+import { EMAIL_INPUT_PROPS } from '../../../constants/inputProps.js';
+import { useAppForm } from '../../../hooks/useAppForm.js';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
+import { useRecords } from '../../../hooks/useRecords.js';
+import { useToast } from '../../../hooks/useToast.js';
+import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
+import { getChangedFields } from '../../../utils/getChangedFields.js';
+import { getNextFieldProps } from '../../../utils/getNextFieldProps.js';
+import AccentColourField from './AccentColourField.js';
+import LogoField from './LogoField.js';
+import SampleHeader from './SampleHeader.js';
+import { useLogoDraft } from './useLogoDraft.js';
+
+const formSchema = brandingSchema.omit({ logoKey: true });
+
+function getFormValues(workspace) {
+  return Object.fromEntries(Object.keys(formSchema.shape).map((name) => [name, workspace[name] ?? '']));
+}
+
+export default function BrandingForm({ isOnboarding }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { logos } = useWorkspaceServices();
+  const { showToast } = useToast();
+  const workspace = useRecords((state) => state.workspace);
+  // Changes are measured from the record as opened, so saving keeps what a colleague changed meanwhile.
+  const [initialWorkspace] = useState(workspace);
+  const form = useAppForm({ schema: formSchema, defaultValues: getFormValues(initialWorkspace) });
+  const { control, formState } = form;
+  const logoDraft = useLogoDraft(form);
+  const { allowLeave } = useDiscardGuard(formState.isDirty || logoDraft.change !== undefined);
+
+  const handleSave = form.handleSubmit(async (values) => {
+    await logos.saveBranding(getChangedFields(initialWorkspace, values), logoDraft.change);
+    showToast({ message: t('branding.saved') });
+    allowLeave();
+    navigation.goBack();
+  });
+
+  return (
+    <FormScreen
+      title={t('branding.title')}
+      headerLeft={isOnboarding ? null : undefined}
+      headerRight={
+        isOnboarding && <Button variant="link" label={t('branding.skip')} onPress={() => navigation.goBack()} />
+      }
+      submitLabel={t('common.save')}
+      isSubmitting={formState.isSubmitting}
+      isSubmitDisabled={logoDraft.isPreparing}
+      onSubmit={handleSave}
+    >
+      {isOnboarding && (
+        <FormIntroduction title={t('branding.onboardingTitle')} message={t('branding.onboardingMessage')} />
+      )}
+      <SampleHeader control={control} companyName={workspace.name} logoUri={logoDraft.uri} />
+      <LogoField draft={logoDraft} />
+      <AccentColourField control={control} />
+      <FormField
+        control={control}
+        name="address"
+        label={t('branding.address')}
+        icon="location-outline"
+        autoCapitalize="words"
+        autoComplete="street-address"
+        characterLimit={LIMITS.lineLength}
+        {...getNextFieldProps(form, 'phone')}
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label={t('branding.phone')}
+        icon="call-outline"
+        inputMode="tel"
+        autoComplete="tel"
+        {...getNextFieldProps(form, 'email')}
+      />
+      <FormField
+        control={control}
+        name="email"
+        label={t('branding.email')}
+        {...EMAIL_INPUT_PROPS}
+        {...getNextFieldProps(form, 'website')}
+      />
+      <FormField
+        control={control}
+        name="website"
+        label={t('branding.website')}
+        icon="globe-outline"
+        inputMode="url"
+        autoComplete="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...getNextFieldProps(form, 'regNumber')}
+      />
+      <FormField
+        control={control}
+        name="regNumber"
+        label={t('branding.regNumber')}
+        icon="ribbon-outline"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...getNextFieldProps(form, 'footer')}
+      />
+      <FormField
+        control={control}
+        name="footer"
+        label={t('branding.footer')}
+        hint={t('branding.footerHint')}
+        characterLimit={LIMITS.footerLength}
+        multiline
+      />
+    </FormScreen>
+  );
+}

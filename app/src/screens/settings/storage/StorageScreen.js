@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import Banner from '../../../components/Banner.js';
+import ErrorState from '../../../components/ErrorState.js';
+import FormScreen from '../../../components/FormScreen.js';
+import Skeleton from '../../../components/Skeleton.js';
+import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import { useConfirm } from '../../../hooks/useConfirm.js';
+import { useToast } from '../../../hooks/useToast.js';
+import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
+import { getErrorMessage } from '../../../i18n/getErrorMessage.js';
+import { formatByteCount } from '../../../utils/format.js';
+import UsageCard from './UsageCard.js';
+import { useStorageUsage } from './useStorageUsage.js';
+
+export default function StorageScreen() {
+  const { t } = useTranslation();
+  const { storage } = useWorkspaceServices();
+  const { showToast } = useToast();
+  const { runAction, isRunning } = useAsyncAction();
+  const requestConfirmation = useConfirm();
+  const { usage, error, reload } = useStorageUsage();
+  const freeBytes = usage?.freeBytes ?? null;
+
+  async function freeUpSpace() {
+    const freedBytes = await storage.freeUpSpace();
+    reload();
+    showToast({ message: t('settings.storage.freed', { size: formatByteCount(freedBytes) }) });
+  }
+
+  function handleFreeUp() {
+    requestConfirmation({
+      title: t('settings.storage.confirmTitle', { size: formatByteCount(usage.freeableBytes) }),
+      message: t('settings.storage.confirmMessage'),
+      confirmLabel: t('settings.storage.confirm'),
+      onConfirm: () => runAction(freeUpSpace),
+    });
+  }
+
+  return (
+    <FormScreen
+      title={t('settings.storage.title')}
+      note={freeBytes !== null && t('settings.storage.free', { size: formatByteCount(freeBytes) })}
+      submitLabel={t('settings.storage.freeUp')}
+      isSubmitting={isRunning}
+      isSubmitDisabled={!usage?.freeableBytes}
+      onSubmit={handleFreeUp}
+    >
+      {error && <ErrorState message={getErrorMessage(error)} onRetry={reload} />}
+      {!usage && !error && <Skeleton className="h-[220px] rounded-card" />}
+      {usage && <UsageCard usage={usage} />}
+      {!error && <Banner tone="neutral" icon="shield-checkmark-outline" message={t('settings.storage.explanation')} />}
+    </FormScreen>
+  );
+}
