@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const CACHE_DIRECTORY = fileURLToPath(new URL('../../../.cache', import.meta.url));
+
+/** Returns the path of a generated file in the repository's cache. Several processes may ask for it at once. */
+export async function getCachedFile(relativePath, createBytes) {
+  const filePath = path.join(CACHE_DIRECTORY, relativePath);
+  if (existsSync(filePath)) return filePath;
+
+  const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(temporaryPath, await createBytes());
+  await rename(temporaryPath, filePath);
+  return filePath;
+}
