@@ -11,6 +11,8 @@ export const MARKUP_LIMITS = Object.freeze({ shapeCount: 20, pointCount: 300, te
 const coordinateSchema = z.int().min(0).max(MARKUP_COORDINATE_RANGE);
 const pointsSchema = z.array(z.tuple([coordinateSchema, coordinateSchema]));
 
+export const markupTextSchema = z.object({ text: createLineSchema(MARKUP_LIMITS.textLength).min(1) });
+
 const shapeSchema = z.discriminatedUnion('type', [
   // An arrow runs from tail to head; an ellipse fills the box between two opposite corners.
   z.strictObject({ type: z.enum(['arrow', 'ellipse']), colour: colourSchema, points: pointsSchema.length(2) }),
@@ -19,7 +21,7 @@ const shapeSchema = z.discriminatedUnion('type', [
     type: z.literal('text'),
     colour: colourSchema,
     points: pointsSchema.length(1),
-    text: createLineSchema(MARKUP_LIMITS.textLength).min(1),
+    text: markupTextSchema.shape.text,
   }),
 ]);
 
@@ -30,6 +32,18 @@ export function isMarkupWithinLimits(shapes) {
     pointCount <= MARKUP_LIMITS.pointCount &&
     getJsonByteCount(shapes) <= LIMITS.markupBytes
   );
+}
+
+/** Whether a text shape of any valid content can still be added to `shapes`. */
+export function hasMarkupCapacityForText(shapes) {
+  const largestTextShape = {
+    type: 'text',
+    colour: '#000000',
+    points: [[MARKUP_COORDINATE_RANGE, MARKUP_COORDINATE_RANGE]],
+    // Four UTF-8 bytes, the most that a character takes.
+    text: '\u{10000}'.repeat(MARKUP_LIMITS.textLength),
+  };
+  return isMarkupWithinLimits([...shapes, largestTextShape]);
 }
 
 export const markupSchema = z

@@ -1,1 +1,27 @@
-export const markup = {};
+export const markup = {
+  title: 'Mark up',
+  open: 'Mark up photo',
+  canvas: 'Drawing area',
+  toolGroup: 'Tool',
+  colourGroup: 'Colour',
+  tools: { arrow: 'Arrow', ellipse: 'Circle', freehand: 'Draw', text: 'Text' },
+  hints: {
+    arrow: 'Drag towards what you’re pointing at',
+    ellipse: 'Drag across what you want to circle',
+    freehand: 'Draw with your finger',
+    text: 'Tap where the text should go',
+  },
+  colours: { red: 'Red', yellow: 'Yellow', green: 'Green', blue: 'Blue', white: 'White' },
+  originalKept: 'The original is kept',
+  shapeCount: '{{count}} of {{maximum}} marks',
+  redo: 'Redo',
+  clear: 'Clear',
+  saved: 'Markup saved',
+  textTitle: 'Add text',
+  textLabel: 'Text',
+  textPlaceholder: 'Loose connection',
+  textSubmit: 'Add to photo',
+  shapeLimit: 'A photo can have up to {{maximum}} marks. Undo one to add another.',
+  pointLimit:
+    'That’s more drawing than one photo can hold ({{maximum}} points). Try a shorter line, or undo an earlier one.',
+};

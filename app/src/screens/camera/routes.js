@@ -1,1 +1,5 @@
-export const cameraRoutes = {};
+import CameraScreen from './CameraScreen.js';
+
+export const cameraRoutes = {
+  Camera: { component: CameraScreen, options: { animation: 'fade', gestureEnabled: false, orientation: 'default' } },
+};

@@ -1,0 +1,82 @@
+// One visit to the camera. Shutter taps are queued because the camera rejects overlapping captures; saving a picture
+// does not delay the next one.
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+
+/**
+ * @param {object} options
+ * @param {string} [options.beforePhotoId] The photo that the first shot is paired with.
+ */
+export function createCameraSession({ projectId, beforePhotoId = null, captures, clock }) {
+  const state = createStore(() => ({
+    tapTimesMs: [],
+    pendingCount: 0,
+    nextBeforePhotoId: beforePhotoId,
+    missedCount: 0,
+    saveError: null,
+  }));
+  const runExclusive = pLimit(1);
+  const pendingShots = new Set();
+
+  /** Records the time, `stage` and `location` now, and calls `takePicture` once the camera is free. */
+  async function enqueueShot({ takePicture, stage, location }) {
+    const { tapTimesMs, nextBeforePhotoId, missedCount } = state.getState();
+    const capturedAtMs = clock.now();
+    state.setState({
+      tapTimesMs: [...tapTimesMs, capturedAtMs],
+      pendingCount: pendingShots.size + 1,
+      nextBeforePhotoId: null,
+      // A miss stays on screen until the end of its burst of taps.
+      missedCount: pendingShots.size > 0 ? missedCount : 0,
+    });
+
+    const annotation = nextBeforePhotoId ? { stage, beforePhotoId: nextBeforePhotoId } : { stage };
+    const shot = captureShot(takePicture, { projectId, capturedAtMs, location, annotation });
+    pendingShots.add(shot);
+    await shot;
+    pendingShots.delete(shot);
+    state.setState({ pendingCount: pendingShots.size });
+  }
+
+  // Resolves to whether the shot was saved. Failures are reported through `state`.
+  async function captureShot(takePicture, request) {
+    let picture;
+    try {
+      picture = await runExclusive(takePicture);
+    } catch {
+      state.setState(({ missedCount, nextBeforePhotoId }) => ({
+        missedCount: missedCount + 1,
+        nextBeforePhotoId: request.annotation.beforePhotoId ?? nextBeforePhotoId,
+      }));
+      return false;
+    }
+    return recordSaveResult(captures.saveCapture({ ...request, picture }));
+  }
+
+  async function recordSaveResult(savePromise) {
+    try {
+      await savePromise;
+      return true;
+    } catch (saveError) {
+      state.setState({ saveError });
+      return false;
+    }
+  }
+
+  /** Resolves when the shots queued so far have settled, to whether all of them were saved. */
+  async function waitForPendingShots() {
+    const results = await Promise.all(pendingShots);
+    return results.every(Boolean);
+  }
+
+  function retryUnsavedShots() {
+    state.setState({ saveError: null });
+    return recordSaveResult(captures.resumeCaptures());
+  }
+
+  function pairNextShot() {
+    state.setState({ nextBeforePhotoId: beforePhotoId });
+  }
+
+  return { state, enqueueShot, waitForPendingShots, retryUnsavedShots, pairNextShot };
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Badge from '../../components/Badge.js';
+import Card from '../../components/Card.js';
+import IconButton from '../../components/IconButton.js';
+import DarkScreen from '../../components/photos/DarkScreen.js';
+import PhotoFrame from '../../components/photos/PhotoFrame.js';
+import ScreenHeader from '../../components/ScreenHeader.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useBottomOffsets } from '../../hooks/useBottomOffsets.js';
+import { useProjectPhotos } from '../../hooks/useProjectPhotos.js';
+import { formatDateTime, getCaptureDate } from '../../utils/format.js';
+import CompareSlider from './pairs/CompareSlider.js';
+import { useUnpair } from './pairs/useUnpair.js';
+import PhotoFallback from './PhotoFallback.js';
+
+function PhotoSummary({ photo: { annotation, capture } }) {
+  const { t } = useTranslation();
+  const time = formatDateTime(getCaptureDate(capture));
+  return (
+    <Card className="flex-1 gap-1.5 p-3">
+      <Badge tone={annotation.stage} label={t(`common.stages.${annotation.stage}`)} className="self-start" />
+      {Boolean(annotation.caption) && (
+        <AppText variant="metaStrong" numberOfLines={2}>
+          {annotation.caption}
+        </AppText>
+      )}
+      <AppText variant="meta" tone="secondary">
+        {capture.source === 'import' ? t('photos.pairs.importedAt', { time }) : time}
+      </AppText>
+    </Card>
+  );
+}
+
+export default function CompareScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { projectId, beforePhotoId, afterPhotoId } = route.params;
+  const { aboveHomeBar } = useBottomOffsets();
+  const { runAction } = useAsyncAction();
+  const unpairPhotos = useUnpair();
+  const { status, photos, reload } = useProjectPhotos(projectId);
+  const before = photos.find(({ id }) => id === beforePhotoId);
+  const after = photos.find(({ id }) => id === afterPhotoId);
+  const title = t('photos.pairs.compareTitle');
+  if (!before || !after) return <PhotoFallback title={title} status={status} onRetry={reload} />;
+
+  async function unpairAndClose() {
+    await unpairPhotos([{ before, after }]);
+    navigation.goBack();
+  }
+
+  return (
+    <DarkScreen>
+      <ScreenHeader
+        title={title}
+        subtitle={t('photos.pairs.sliderHint')}
+        right={
+          <IconButton
+            icon="unlink-outline"
+            label={t('photos.pairs.unpair')}
+            onPress={() => runAction(unpairAndClose)}
+          />
+        }
+      />
+      <PhotoFrame photo={after}>{(size) => <CompareSlider before={before} after={after} size={size} />}</PhotoFrame>
+      <View
+        className="w-full max-w-form flex-row gap-2 self-center px-gutter pt-3"
+        style={{ paddingBottom: aboveHomeBar }}
+      >
+        <PhotoSummary photo={before} />
+        <PhotoSummary photo={after} />
+      </View>
+    </DarkScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { Image } from 'expo-image';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ResumableZoom } from 'react-native-zoom-toolkit';
+import MarkupOverlay from '../../../components/photos/MarkupOverlay.js';
+import OverlayLabel from '../../../components/photos/OverlayLabel.js';
+import PhotoFrame from '../../../components/photos/PhotoFrame.js';
+import PhotoImage from '../../../components/photos/PhotoImage.js';
+import { usePhotoUri } from '../../../hooks/usePhotoUri.js';
+import { getPhotoTitle } from '../getPhotoTitle.js';
+
+const MAX_SCALE = 4;
+const ORIGINAL_STATUS_KEYS = { loading: 'photos.originalLoading', unavailable: 'photos.originalUnavailable' };
+
+const styles = StyleSheet.create({
+  // expo-image decodes at the view's layout size. Laying the original out at full zoom keeps its detail and still
+  // bounds the memory that a very large image takes.
+  original: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: `${MAX_SCALE * 100}%`,
+    height: `${MAX_SCALE * 100}%`,
+    transform: [{ scale: 1 / MAX_SCALE }],
+    transformOrigin: 'top left',
+  },
+});
+
+function OriginalImage({ photo, onStatusChange }) {
+  const { uri, status } = usePhotoUri(photo, 'original');
+  useEffect(() => onStatusChange(status), [onStatusChange, status]);
+  if (status !== 'ready') return null;
+  return (
+    <View testID="original-image" style={styles.original}>
+      <Image source={{ uri }} cachePolicy="none" style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}
+
+/** Shows the large rendition, and loads the original over it only while the user is zoomed in. */
+export default function ZoomablePhoto({ photo, showMarkup, isZoomed, onZoomChange }) {
+  const { t } = useTranslation();
+  const zoomRef = useRef(null);
+  const [originalStatus, setOriginalStatus] = useState(null);
+  const statusKey = isZoomed && ORIGINAL_STATUS_KEYS[originalStatus];
+
+  // The callback follows an animation, so the page can have unmounted.
+  function handleGestureEnd() {
+    if (zoomRef.current) onZoomChange(zoomRef.current.getState().scale > 1);
+  }
+
+  return (
+    <>
+      <PhotoFrame photo={photo}>
+        {(size) => (
+          <ResumableZoom
+            ref={zoomRef}
+            style={StyleSheet.absoluteFill}
+            extendGestures
+            maxScale={MAX_SCALE}
+            panEnabled={isZoomed}
+            onPinchStart={() => onZoomChange(true)}
+            onGestureEnd={handleGestureEnd}
+          >
+            <PhotoImage photo={photo} size="large" showMarkup={false} style={size} />
+            <View
+              accessible
+              role="img"
+              aria-label={getPhotoTitle(photo)}
+              className="pointer-events-none absolute inset-0 overflow-hidden"
+            >
+              {isZoomed && <OriginalImage photo={photo} onStatusChange={setOriginalStatus} />}
+              {showMarkup && <MarkupOverlay shapes={photo.annotation.markup} imageSize={photo.capture} />}
+            </View>
+          </ResumableZoom>
+        )}
+      </PhotoFrame>
+      {statusKey && <OverlayLabel label={t(statusKey)} className="absolute top-3 self-center" />}
+    </>
+  );
+}
