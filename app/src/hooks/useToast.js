@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import { ToastContext } from '../context/ToastContext.js';
 
-/** Returns `{ showToast({ message, action?: { label, onPress } }), showError(error) }`. */
+/** Returns `{ showToast({ message, isError?, action?: { label, onPress } }), showError(error) }`. */
 export function useToast() {
   return useContext(ToastContext);
 }

@@ -18,6 +18,8 @@ export const errors = {
     timeout: "Can't reach the server, try again",
     invalid_response: 'This network isn’t letting us through. If the Wi-Fi has a sign-in page, open that first.',
     disk_full: 'This phone is out of space. Free some up and try again.',
+    app_outdated: 'Update Workmark to carry on. Your photos and changes are safe.',
+    cancelled: 'That was cancelled.',
     unknown: 'That didn’t work. Please try again.',
 
     code_invalid: 'That code isn’t right. Check the e-mail and try again.',
@@ -39,6 +41,8 @@ export const errors = {
     invalid_image: 'That file isn’t a picture we can read. Choose a PNG or JPEG.',
     too_large: 'That file is too large.',
     file_missing: 'The file is no longer on this phone.',
+    internal_error: 'The server had a problem. Try again in a few minutes.',
+    database_unavailable: 'The server is unavailable. Try again in a few minutes.',
     storage_unavailable: 'The server can’t store files at the moment.',
     storage_full: 'The server is out of space. Tell whoever looks after it.',
 

@@ -86,8 +86,4 @@ export const settings = {
     title: 'Only for owners and admins',
     message: 'Your role has changed. Ask an owner if you need this.',
   },
-  notSynced: {
-    title: 'Fetching your company',
-    message: 'This opens as soon as the first sync has finished. It needs signal.',
-  },
 };

@@ -6,6 +6,7 @@ import SettingsScreen from './SettingsScreen.js';
 import StorageScreen from './storage/StorageScreen.js';
 import InviteScreen from './team/InviteScreen.js';
 import TeamScreen from './team/TeamScreen.js';
+import UploadsScreen from './uploads/UploadsScreen.js';
 
 export const settingsRoutes = {
   Settings: { component: SettingsScreen },
@@ -14,6 +15,7 @@ export const settingsRoutes = {
   Branding: { component: BrandingScreen },
   Team: { component: TeamScreen },
   Invite: { component: InviteScreen },
+  Uploads: { component: UploadsScreen },
   Storage: { component: StorageScreen },
   DeleteAccount: { component: DeleteAccountScreen },
 };

@@ -23,11 +23,14 @@ export default function DeleteAccountScreen({ route }) {
   const { runAction, isRunning } = useAsyncAction();
   const { email } = useSession((state) => state.user);
   const openWorkspaceId = useSession((state) => state.workspaceServices?.workspaceId);
-  const otherOwnerships = useMemberships('active').filter(
-    ({ role, workspaceId }) => role === 'owner' && workspaceId !== openWorkspaceId,
-  );
+  const ownerships = useMemberships('active').filter(({ role }) => role === 'owner');
   const [typedNames, setTypedNames] = useState({});
   const [isConfirmationMissing, setIsConfirmationMissing] = useState(false);
+  // A refusal can also mean that the open workspace lost its other members since the last sync.
+  const isOpenWorkspaceCovered = Boolean(deletedCompany) || !isConfirmationMissing;
+  const otherOwnerships = ownerships.filter(
+    ({ workspaceId }) => workspaceId !== openWorkspaceId || !isOpenWorkspaceCovered,
+  );
 
   async function deleteAccount() {
     try {

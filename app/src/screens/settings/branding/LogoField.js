@@ -11,7 +11,7 @@ function LogoThumbnail({ uri }) {
   if (!uri) return <IconTile icon="image-outline" />;
   return (
     <View className="h-11 w-11 overflow-hidden rounded-thumbnail border border-border bg-paper">
-      <Image source={{ uri }} contentFit="contain" style={{ flex: 1 }} alt="" />
+      <Image source={{ uri }} contentFit="contain" cachePolicy="memory" style={{ flex: 1 }} alt="" />
     </View>
   );
 }

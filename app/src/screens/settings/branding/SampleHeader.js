@@ -23,6 +23,7 @@ function SampleLogo({ uri }) {
       source={{ uri }}
       alt={t('branding.logo')}
       contentFit="contain"
+      cachePolicy="memory"
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}
       style={{ height: LOGO_HEIGHT, width: Math.min(LOGO_HEIGHT * aspectRatio, LOGO_MAX_WIDTH) }}
     />

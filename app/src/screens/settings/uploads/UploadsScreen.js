@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import EmptyState from '../../../components/EmptyState.js';
+import Icon from '../../../components/Icon.js';
+import ListRow from '../../../components/ListRow.js';
+import Screen from '../../../components/Screen.js';
+import ScreenHeader from '../../../components/ScreenHeader.js';
+import SectionLabel from '../../../components/SectionLabel.js';
+import { LAYOUT } from '../../../constants/theme.js';
+import { useBottomOffsets } from '../../../hooks/useBottomOffsets.js';
+import { useRecords } from '../../../hooks/useRecords.js';
+import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
+import ConnectionBanner from './ConnectionBanner.js';
+import RejectedChangeRow from './RejectedChangeRow.js';
+import RejectedChangeSheet from './RejectedChangeSheet.js';
+import RowThumbnail from './RowThumbnail.js';
+import SyncFooter from './SyncFooter.js';
+import { buildUploadRows } from './uploadRows.js';
+import UploadsMenu from './UploadsMenu.js';
+import UploadTaskRow from './UploadTaskRow.js';
+
+// Rows move to a higher section as they start or fail, and must not be scrolled out of sight when they do.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+export default function UploadsScreen() {
+  const { t } = useTranslation();
+  const { uploads } = useWorkspaceServices();
+  const { aboveHomeBar } = useBottomOffsets();
+  const records = useRecords((state) => state);
+  const uploadingIds = useStore(
+    uploads.state,
+    useShallow((state) => [...state.progressById.keys()]),
+  );
+  const [openGroup, setOpenGroup] = useState(null);
+  const rows = buildUploadRows(records, uploadingIds);
+
+  function renderRow(row) {
+    if (row.type === 'heading')
+      return <SectionLabel className="mt-2.5">{t(`uploads.sections.${row.key}`)}</SectionLabel>;
+    if (row.type === 'task') return <UploadTaskRow row={row} />;
+    if (row.type === 'rejected')
+      return <RejectedChangeRow records={records} group={row.group} onPress={() => setOpenGroup(row.group)} />;
+    return (
+      <ListRow
+        title={t('common.changeCount', { count: row.changeCount })}
+        subtitle={t('uploads.changesHint')}
+        left={<RowThumbnail icon="create-outline" />}
+        right={<Icon name="time-outline" />}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('uploads.title')} right={<UploadsMenu rows={rows} />} />
+      <View className="w-full max-w-form flex-1 self-center">
+        <FlashList
+          data={rows}
+          keyExtractor={(row) => row.key}
+          getItemType={(row) => row.type}
+          renderItem={({ item }) => <View className="px-gutter pb-2">{renderRow(item)}</View>}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+          contentContainerStyle={{ paddingBottom: aboveHomeBar }}
+          ListHeaderComponent={ConnectionBanner}
+          ListHeaderComponentStyle={{ paddingHorizontal: LAYOUT.gutter, paddingBottom: 8 }}
+          ListEmptyComponent={
+            <EmptyState
+              tone="success"
+              icon="cloud-done-outline"
+              title={t('uploads.upToDate')}
+              message={t('uploads.upToDateMessage')}
+              className="mt-20"
+            />
+          }
+          ListFooterComponent={SyncFooter}
+        />
+      </View>
+      {openGroup && <RejectedChangeSheet records={records} group={openGroup} onClose={() => setOpenGroup(null)} />}
+    </Screen>
+  );
+}
