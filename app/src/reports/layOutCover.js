@@ -42,7 +42,7 @@ export function layOutCover(snapshot) {
  * first portrait photo of the report, since two portrait photos fill the same frame.
  */
 export function chooseCoverPhotos(photos) {
-  const stagedPhotos = photos.filter((photo) => photo.stage !== 'unassigned');
+  const stagedPhotos = photos.filter(hasStage);
   const lastPhoto = stagedPhotos.at(-1) ?? photos.at(-1);
   if (!lastPhoto) return [];
 
@@ -56,7 +56,12 @@ export function isLandscape({ widthPx, heightPx }) {
   return widthPx > heightPx;
 }
 
+export function hasStage(photo) {
+  return photo.stage !== 'unassigned';
+}
+
 function countStages(photos) {
+  if (!photos.some(hasStage)) return [];
   const counts = STAGES.map((stage) => ({ stage, count: photos.filter((photo) => photo.stage === stage).length }));
   return counts.filter(({ count }) => count > 0);
 }

@@ -13,6 +13,8 @@ const MIN_FOOTER_TEXT_HEIGHT_PX = 16;
 const FOOTER_PADDING_PX = 12;
 const EVIDENCE_ROW_PADDING_PX = 15;
 
+const WHOLE_SENTENCES_PATTERN = /^.*([.!?] |[。\n])/s;
+
 /** Returns the pages in order. Each has a `type`: cover, text, photos, pairs or evidence. */
 export function paginateReport(snapshot) {
   const footerTextHeightPx = fitText(snapshot.branding.footer ?? '', TEXT_BOXES.footer).heightPx;
@@ -42,10 +44,13 @@ function paginateOpening(snapshot, { coverHeightPx, bodyHeightPx }) {
     return freeHeightPx - HEIGHTS_PX.sectionHeading;
   }
 
-  function reserveContentHeight(heightPx) {
-    if (getFreeContentHeightPx() >= heightPx) return;
+  function startPage() {
     pages.push({ type: 'text', photos: [], sections: [] });
     freeHeightPx = bodyHeightPx;
+  }
+
+  function reserveContentHeight(heightPx) {
+    if (getFreeContentHeightPx() < heightPx) startPage();
   }
 
   function addSection(section, contentHeightPx) {
@@ -54,12 +59,15 @@ function paginateOpening(snapshot, { coverHeightPx, bodyHeightPx }) {
   }
 
   function addText(type, text) {
-    const remainingLines = splitIntoLines(text.replace(/\n\s*\n/g, '\n\n'), TEXT_BOXES.body);
+    let remainingText = text.replace(/\n\s*\n/g, '\n\n').trim();
     let isContinued = false;
-    while (remainingLines.length > 0) {
-      reserveContentHeight(Math.min(remainingLines.length, MIN_SECTION_LINE_COUNT) * BODY_LINE_HEIGHT_PX);
-      const lines = remainingLines.splice(0, Math.floor(getFreeContentHeightPx() / BODY_LINE_HEIGHT_PX));
-      addSection({ type, text: lines.join('').trim(), isContinued }, lines.length * BODY_LINE_HEIGHT_PX);
+    while (remainingText) {
+      const lines = splitIntoLines(remainingText, TEXT_BOXES.body);
+      reserveContentHeight(Math.min(lines.length, MIN_SECTION_LINE_COUNT) * BODY_LINE_HEIGHT_PX);
+      const pageText = takePageText(lines, Math.floor(getFreeContentHeightPx() / BODY_LINE_HEIGHT_PX));
+      addSection({ type, text: pageText.trim(), isContinued }, estimateHeightPx(pageText, TEXT_BOXES.body));
+      remainingText = remainingText.slice(pageText.length).trim();
+      if (remainingText) startPage();
       isContinued = true;
     }
   }
@@ -71,6 +79,14 @@ function paginateOpening(snapshot, { coverHeightPx, bodyHeightPx }) {
     addSection({ type: 'signOff' }, HEIGHTS_PX.signOffCard);
   }
   return pages;
+}
+
+// Text that continues on the next page stops at a sentence's end, if one is in its last two lines.
+function takePageText(lines, maxLineCount) {
+  if (lines.length <= maxLineCount) return lines.join('');
+  const pageLines = lines.slice(0, maxLineCount);
+  const lastLinesText = pageLines.splice(-2).join('');
+  return pageLines.join('') + (WHOLE_SENTENCES_PATTERN.exec(lastLinesText)?.[0] ?? lastLinesText);
 }
 
 function paginatePairs({ pairs, photos }) {

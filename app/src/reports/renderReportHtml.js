@@ -5,6 +5,7 @@ import { html, renderFittedText, trustHtml } from './html/html.js';
 import { renderEvidencePage } from './html/renderEvidencePage.js';
 import { renderCoverPage, renderTextPage } from './html/renderOpeningPages.js';
 import { renderPairsPage, renderPhotoPage } from './html/renderPhotoPages.js';
+import { hasStage } from './layOutCover.js';
 import { TEXT_BOXES } from './pageGeometry.js';
 import { estimateHeightPx, fitText } from './textBudget.js';
 
@@ -52,7 +53,7 @@ function renderHeader(page, snapshot) {
 }
 
 function getPageHeading({ type, photos }) {
-  if (type !== 'photos') return t(`pdf.headings.${type}`);
+  if (type !== 'photos' || !photos.some(hasStage)) return t(`pdf.headings.${type}`);
   const stages = new Set(photos.map((photo) => photo.stage));
   return joinDetails([...stages].map((stage) => t(`common.stages.${stage}`)));
 }

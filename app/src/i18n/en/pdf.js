@@ -8,7 +8,7 @@ export const pdf = {
   unknownUser: 'Team member',
   sections: { summary: 'Summary', jobDetails: 'Job details', signOff: 'Customer sign-off' },
   continued: '{{heading}} (continued)',
-  headings: { text: 'About this job', pairs: 'Before and after', evidence: 'Evidence record' },
+  headings: { text: 'About this job', photos: 'Photos', pairs: 'Before and after', evidence: 'Evidence record' },
   pageNumber: 'Page {{pageNumber}} of {{pageCount}}',
 
   signedAt: 'Signed {{time}}',

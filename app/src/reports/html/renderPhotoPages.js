@@ -11,8 +11,9 @@ const PLACEHOLDER_ICON = html`<svg viewBox="0 0 24 24">
   <path d="M2.5 16.5l6-6 9 9M14.5 16.5l3-3 4 4" />
 </svg>`;
 
+// A photo that is alone on its page gets the wide cell in both layouts.
 export function renderPhotoPage({ photos }, { layout }, images) {
-  if (layout === 'four') return renderTwoColumns(photos, images);
+  if (layout === 'four' && photos.length > 1) return renderTwoColumns(photos, images);
   const rows = photos.map(
     (photo) => html`<div class="photo-row one-column">${renderCell(photo, images, TEXT_BOXES.sideCaption)}</div>`,
   );

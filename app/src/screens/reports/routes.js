@@ -1,1 +1,8 @@
-export const reportsRoutes = {};
+import ReportBuilderScreen from './ReportBuilderScreen.js';
+import ReportPreviewScreen from './ReportPreviewScreen.js';
+
+// On iOS a swipe that starts anywhere would go back, instead of turning to the previous page.
+export const reportsRoutes = {
+  ReportBuilder: { component: ReportBuilderScreen },
+  ReportPreview: { component: ReportPreviewScreen, options: { fullScreenGestureEnabled: false } },
+};

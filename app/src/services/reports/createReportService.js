@@ -48,12 +48,21 @@ export function createReportService({ platform, store, api, sync, paths, photoFi
     return crypto.hashText(serialisePrintableContent(records, photoIds));
   }
 
+  function getTimestamp() {
+    return new Date(store.getCorrectedTimeMs()).toISOString();
+  }
+
+  /** Returns the `signOff` option for a signature made now. */
+  function createSignOff({ name, strokes }) {
+    return { name, strokes, signedAt: getTimestamp(), tzOffsetMin: clock.getUtcOffsetMin() };
+  }
+
   function buildSnapshot({ records, options, images }) {
     const state = store.state.getState();
     const getUserName = (userId) => getMemberName(state, userId) ?? t('pdf.unknownUser');
     const issue = {
       reportId: crypto.createUuid(),
-      generatedAt: new Date(store.getCorrectedTimeMs()).toISOString(),
+      generatedAt: getTimestamp(),
       tzOffsetMin: clock.getUtcOffsetMin(),
       preparedBy: getUserName(state.actor.userId),
       verifyUrl: `${platform.apiUrl}/verify`,
@@ -159,5 +168,5 @@ export function createReportService({ platform, store, api, sync, paths, photoFi
     return (await hashPrintableContent(records, photoIds)) !== contentSha256;
   }
 
-  return { resolveImages, countPages, prepareReport, generateReport, getPdfUri, isReportOutOfDate };
+  return { resolveImages, countPages, createSignOff, prepareReport, generateReport, getPdfUri, isReportOutOfDate };
 }

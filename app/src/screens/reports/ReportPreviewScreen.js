@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../components/EmptyState.js';
+import Screen from '../../components/Screen.js';
+import ScreenHeader from '../../components/ScreenHeader.js';
+import { useRecords } from '../../hooks/useRecords.js';
+import { listProjectReports } from '../../services/store/selectors.js';
+import OutOfDateBanner from './OutOfDateBanner.js';
+import PdfPages from './preview/PdfPages.js';
+import PdfPlaceholder from './preview/PdfPlaceholder.js';
+import ReportMenu from './preview/ReportMenu.js';
+import ShareBar from './preview/ShareBar.js';
+import { useReportPdf } from './preview/useReportPdf.js';
+
+export default function ReportPreviewScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const report = useRecords((state) => state.reports.get(route.params.reportId));
+
+  if (report) return <ReportPreview key={report.id} report={report} navigation={navigation} />;
+  return (
+    <Screen>
+      <ScreenHeader title={t('reports.preview.title')} />
+      <EmptyState
+        icon="document-text-outline"
+        tone="neutral"
+        title={t('reports.preview.missingTitle')}
+        message={t('reports.preview.missingMessage')}
+        action={{ label: t('reports.goBack'), onPress: () => navigation.goBack() }}
+      />
+    </Screen>
+  );
+}
+
+function ReportPreview({ report, navigation }) {
+  const { t } = useTranslation();
+  const pdf = useReportPdf(report);
+  const isLatest = useRecords((state) => listProjectReports(state, report.projectId)[0]?.id === report.id);
+  const handleMakeNewVersion = () => navigation.replace('ReportBuilder', { projectId: report.projectId });
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('reports.preview.versionTitle', { version: report.version })}
+        right={<ReportMenu report={report} onMakeNewVersion={handleMakeNewVersion} />}
+      />
+      {isLatest && (
+        <OutOfDateBanner report={report} onMakeNewVersion={handleMakeNewVersion} className="mx-gutter mb-3" />
+      )}
+      {pdf.status === 'ready' ? (
+        <>
+          <PdfPages uri={pdf.uri} />
+          <ShareBar report={report} uri={pdf.uri} />
+        </>
+      ) : (
+        <PdfPlaceholder {...pdf} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { signerSchema } from '@workmark/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../../components/AppText.js';
+import Button from '../../../components/Button.js';
+import FieldError from '../../../components/FieldError.js';
+import FormField from '../../../components/FormField.js';
+import Sheet from '../../../components/Sheet.js';
+import { useAppForm } from '../../../hooks/useAppForm.js';
+import { useCloseSheet } from '../../../hooks/useCloseSheet.js';
+import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
+import { findSignatureError } from '../../../reports/signature.js';
+import SignaturePad from './SignaturePad.js';
+
+export default function SignOffSheet({ isVisible, onSign, onClose }) {
+  const { t } = useTranslation();
+  const { reports } = useWorkspaceServices();
+  const { control, formState, handleSubmit } = useAppForm({ schema: signerSchema, defaultValues: { name: '' } });
+  const [strokes, setStrokes] = useState([]);
+  const signatureError = findSignatureError(strokes);
+  const errorMessage = formState.isSubmitted && signatureError ? t(`reports.signOff.errors.${signatureError}`) : null;
+
+  function submitSignOff(closeSheet) {
+    return handleSubmit(({ name }) => {
+      if (!signatureError) closeSheet(() => onSign(reports.createSignOff({ name, strokes })));
+    })();
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('reports.signOff.title')}
+      footer={<Footer onClear={() => setStrokes([])} onSubmit={submitSignOff} />}
+      onClose={onClose}
+    >
+      <View className="gap-3.5">
+        <AppText variant="small" tone="secondary">
+          {t('reports.signOff.explanation')}
+        </AppText>
+        <FormField
+          control={control}
+          name="name"
+          label={t('reports.signOff.nameLabel')}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        <View className="gap-1.5">
+          <AppText variant="label" tone="muted" aria-hidden>
+            {t('reports.signOff.signature')}
+          </AppText>
+          <SignaturePad
+            strokes={strokes}
+            hasError={errorMessage !== null}
+            onAddStroke={(stroke) => setStrokes((current) => [...current, stroke])}
+          />
+          <FieldError message={errorMessage} />
+        </View>
+      </View>
+    </Sheet>
+  );
+}
+
+function Footer({ onClear, onSubmit }) {
+  const { t } = useTranslation();
+  const closeSheet = useCloseSheet();
+  return (
+    <View className="flex-row gap-2.5">
+      <Button variant="secondary" label={t('reports.signOff.clear')} onPress={onClear} className="grow" />
+      <Button label={t('reports.signOff.save')} onPress={() => onSubmit(closeSheet)} className="shrink grow" />
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { useSyncState } from '../../../hooks/useSyncState.js';
+import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
+
+const LOADING_STATE = { status: 'loading', progress: null };
+
+/**
+ * Finds or downloads a report's PDF, and tries again when the server receives it or the connection returns.
+ * Returns `{ status: 'loading'|'ready'|'waiting'|'error', uri, progress, error, reload }`.
+ */
+export function useReportPdf({ id, pdfRemoteKey }) {
+  const { reports } = useWorkspaceServices();
+  const isOffline = useSyncState((state) => state.connection === 'offline');
+  const [pdf, setPdf] = useState(LOADING_STATE);
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const updatePdf = (nextPdf) => !signal.aborted && setPdf(nextPdf);
+    const onProgress = ({ transferredBytes, totalBytes }) =>
+      updatePdf({ status: 'loading', progress: totalBytes ? transferredBytes / totalBytes : 0 });
+
+    reports.getPdfUri(id, { signal, onProgress }).then(
+      (uri) => updatePdf({ status: uri ? 'ready' : 'waiting', uri }),
+      (error) => updatePdf({ status: 'error', error }),
+    );
+    return () => controller.abort();
+  }, [reports, id, pdfRemoteKey, isOffline, attemptCount]);
+
+  function reload() {
+    setPdf(LOADING_STATE);
+    setAttemptCount(attemptCount + 1);
+  }
+
+  return { ...pdf, reload };
+}
