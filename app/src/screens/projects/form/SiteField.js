@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import AppText from '../../../components/AppText.js';
+import Button from '../../../components/Button.js';
+import Card from '../../../components/Card.js';
+import Icon from '../../../components/Icon.js';
+import SectionLabel from '../../../components/SectionLabel.js';
+import { useRecords } from '../../../hooks/useRecords.js';
+import { formatAddress } from '../../../utils/format.js';
+import { listCustomerRecords } from '../../../utils/searchIndexes.js';
+import AddressFields from '../../customers/AddressFields.js';
+
+const COLLAPSED_SITE_COUNT = 4;
+
+function SiteOption({ label, isSelected, onPress }) {
+  return (
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      className="min-h-12 flex-row items-center gap-3 px-3.5 py-2 active:opacity-60"
+    >
+      <Icon name={isSelected ? 'radio-button-on' : 'radio-button-off'} size={22} tone={isSelected ? 'link' : 'muted'} />
+      <AppText variant={isSelected ? 'rowTitle' : 'small'} numberOfLines={3} className="flex-1">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
+
+/** The chosen customer's known sites, and the fields of a new address while none of them is selected. */
+export default function SiteField({ form }) {
+  const { t } = useTranslation();
+  const [customerId, siteId] = useWatch({ control: form.control, name: ['customerId', 'siteId'] });
+  const sites = useRecords((state) => listCustomerRecords(state.sites, customerId));
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleSites = sites.filter((site, index) => isExpanded || index < COLLAPSED_SITE_COUNT || site.id === siteId);
+  const selectSite = (id) => form.setValue('siteId', id, { shouldDirty: true });
+
+  return (
+    <>
+      {sites.length > 0 && (
+        <View>
+          <SectionLabel className="mb-1.5">{t('projects.form.site')}</SectionLabel>
+          <Card role="radiogroup" aria-label={t('projects.form.knownSites')} className="py-1">
+            {visibleSites.map((site) => (
+              <SiteOption
+                key={site.id}
+                label={formatAddress(site)}
+                isSelected={site.id === siteId}
+                onPress={() => selectSite(site.id)}
+              />
+            ))}
+            <SiteOption label={t('projects.form.newAddress')} isSelected={!siteId} onPress={() => selectSite(null)} />
+            {visibleSites.length < sites.length && (
+              <Button
+                variant="link"
+                label={t('projects.form.showAllSites', { count: sites.length })}
+                onPress={() => setIsExpanded(true)}
+              />
+            )}
+          </Card>
+        </View>
+      )}
+      {!siteId && <AddressFields form={form} namePrefix="address." />}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+// Imports gallery images as photos. A JPEG keeps its bytes; any other format is converted once, before hashing.
+import { LIMITS } from '@workmark/domain';
+import { AppError, getErrorCode } from '../errors.js';
+import { readImageFormat } from '../files/readImageFormat.js';
+
+const CONVERSION_JPEG_QUALITY = 0.9;
+const PICKER_PROJECT_PREFERENCE = 'pickerProjectId';
+
+/** Opens the system picker. `projectId` is stored meanwhile, because Android may terminate the app behind it. */
+export async function pickImportImages({ platform, store }, projectId) {
+  await store.setPreference(PICKER_PROJECT_PREFERENCE, projectId);
+  try {
+    return await platform.imagePicker.pickImages({ allowsMultiple: true });
+  } finally {
+    await store.setPreference(PICKER_PROJECT_PREFERENCE, null);
+  }
+}
+
+/** Returns `{ projectId, images }` of a pick that the app's termination interrupted, or null. */
+export async function takeInterruptedImport({ platform, store }) {
+  const projectId = store.state.getState().preferences[PICKER_PROJECT_PREFERENCE];
+  if (!projectId) return null;
+  const images = await platform.imagePicker.getPendingImages();
+  await store.setPreference(PICKER_PROJECT_PREFERENCE, null);
+  return images.length > 0 ? { projectId, images } : null;
+}
+
+/**
+ * Imports `images` sequentially, to bound decoder memory. A failed image does not stop the others.
+ *
+ * @param {{ projectId: string, images: object[], onProgress: (processedCount: number) => void }} request
+ * @returns {Promise<{ photoIds: string[], failures: { index: number, fileName: string | null, code: string }[] }>}
+ */
+export async function importPhotos({ platform, captures }, { projectId, images, onProgress }) {
+  const photoIds = [];
+  const failures = [];
+  for (const [index, { uri, fileName }] of images.entries()) {
+    try {
+      const picture = await preparePicture(platform, uri);
+      const photoId = await captures.saveCapture({
+        projectId,
+        picture,
+        capturedAtMs: platform.clock.now(),
+        source: 'import',
+        annotation: { stage: 'unassigned' },
+      });
+      photoIds.push(photoId);
+    } catch (error) {
+      failures.push({ index, fileName, code: getErrorCode(error) });
+    }
+    onProgress(index + 1);
+  }
+  return { photoIds, failures };
+}
+
+async function preparePicture({ files, images }, uri) {
+  await requireByteCountWithinLimit(files, uri);
+  const { widthPx, heightPx } = await images.getSize(uri).catch(rethrowDecodeError);
+  if (widthPx * heightPx > LIMITS.photoPixels) {
+    throw new AppError('too_many_pixels', `${widthPx} x ${heightPx} exceeds ${LIMITS.photoPixels} pixels`);
+  }
+  if ((await readImageFormat(files, uri)) === 'jpeg') return { uri, widthPx, heightPx };
+
+  const picture = await images
+    .resize({ uri, format: 'jpeg', quality: CONVERSION_JPEG_QUALITY })
+    .catch(rethrowDecodeError);
+  await requireByteCountWithinLimit(files, picture.uri);
+  return picture;
+}
+
+async function requireByteCountWithinLimit(files, uri) {
+  const byteCount = await files.getByteCount(uri);
+  if (byteCount > LIMITS.photoBytes) {
+    throw new AppError('too_large', `byteCount ${byteCount} of ${uri} exceeds ${LIMITS.photoBytes}`);
+  }
+}
+
+// Native decoders report an unreadable file with no stable error code.
+function rethrowDecodeError(error) {
+  throw getErrorCode(error) === 'disk_full' ? error : new AppError('invalid_image', error.message);
+}
