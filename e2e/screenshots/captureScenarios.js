@@ -1,0 +1,37 @@
+// Registers one Playwright test for each variant of each scenario in scenarios/.
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { VIEWPORTS } from '../../dev/preview/src/viewports.js';
+import { test } from '../support/fixtures.js';
+import { enlargeText, waitUntilStable } from './pageScripts.js';
+
+const VARIANTS = {
+  phone: { viewport: VIEWPORTS.phone, suffix: 'phone', colorSchemes: ['light', 'dark'] },
+  tablet: { viewport: VIEWPORTS.tablet, suffix: 'tablet', colorSchemes: ['light', 'dark'] },
+  narrow: { viewport: VIEWPORTS.narrow, suffix: 'narrow-phone', colorSchemes: ['light'] },
+  largeText: { viewport: VIEWPORTS.phone, suffix: 'large-text-phone', colorSchemes: ['light'], textScale: 1.3 },
+};
+
+function registerVariant(scenario, variantName) {
+  const { viewport, suffix, colorSchemes, textScale } = VARIANTS[variantName];
+
+  test(`scenario ${scenario.name} as ${variantName}`, async ({ backend, device, openDevice, page }) => {
+    await page.setViewportSize(viewport);
+    if (textScale) await page.addInitScript(enlargeText, textScale);
+    await scenario.run({ backend, device, openDevice, page, isTablet: variantName === 'tablet' });
+
+    for (const colorScheme of colorSchemes) {
+      const fileName = `${scenario.name}-${suffix}-${colorScheme}.png`;
+      await page.emulateMedia({ colorScheme });
+      await page.evaluate(waitUntilStable);
+      await page.screenshot({ path: path.join(process.env.SCREENSHOT_DIRECTORY, fileName) });
+    }
+  });
+}
+
+for (const fileName of await readdir(path.join(import.meta.dirname, 'scenarios'))) {
+  const { scenarios } = await import(`./scenarios/${fileName}`);
+  for (const scenario of scenarios) {
+    for (const variantName of scenario.variants ?? ['phone']) registerVariant(scenario, variantName);
+  }
+}
