@@ -14,11 +14,13 @@ export function createCaptureService({ platform, store, paths, photoFiles }) {
   const unsavedDrafts = new Map(store.state.getState().captureDrafts);
 
   async function moveOutOfCache(draft, uri) {
-    if (await files.exists(draft.cacheUri)) await files.move(draft.cacheUri, uri);
+    // iOS moves the cache directory in an app update.
+    const cacheUri = draft.cacheUri.replace(draft.cacheDirectoryUri, files.getCacheUri(''));
+    if (await files.exists(cacheUri)) await files.move(cacheUri, uri);
     if (await files.exists(uri)) return;
     unsavedDrafts.delete(draft.id);
     await store.updateCaptureDrafts({ remove: [draft] });
-    throw new AppError('file_missing', `picture ${draft.cacheUri} of photo ${draft.id} does not exist`);
+    throw new AppError('file_missing', `picture ${cacheUri} of photo ${draft.id} does not exist`);
   }
 
   async function completeCapture(draft) {
@@ -26,8 +28,8 @@ export function createCaptureService({ platform, store, paths, photoFiles }) {
     const uri = paths.getPhotoUri(id, 'original');
     unsavedDrafts.set(id, draft);
     try {
-      await store.updateCaptureDrafts({ put: [draft] });
-      await moveOutOfCache(draft, uri);
+      // The picture moves even when a full disk refuses the draft, because a full disk is when the cache is purged.
+      await store.updateCaptureDrafts({ put: [draft] }).finally(() => moveOutOfCache(draft, uri));
       const capture = { ...draft.capture, sha256: await crypto.hashFile(uri) };
       const byteCount = await files.getByteCount(uri);
       const uploadTasks = [createUploadTask({ id, kind: 'photo', sha256: capture.sha256, byteCount, capture })];
@@ -60,7 +62,8 @@ export function createCaptureService({ platform, store, paths, photoFiles }) {
       widthPx: picture.widthPx,
       heightPx: picture.heightPx,
     };
-    return runExclusively(completeCapture, { id, cacheUri: picture.uri, capture, annotation });
+    const draft = { id, cacheUri: picture.uri, cacheDirectoryUri: files.getCacheUri(''), capture, annotation };
+    return runExclusively(completeCapture, draft);
   }
 
   /** Never rejects: `unsavedCount` tells how many captures remain. */
