@@ -6,7 +6,7 @@ import { createTemporaryDatabase } from './databases.js';
 
 const POOL_SIZE = 4;
 
-const TEST_CONFIG = {
+export const TEST_CONFIG = {
   publicUrl: 'https://workmark.example',
   authSecret: 'test-secret-of-at-least-32-characters',
   trustProxy: false,
