@@ -7,6 +7,7 @@ export function createNetworkLink(clock) {
   const isConnected = createObservable(true);
   const activeRequests = new Set();
   let bitsPerSecond = null;
+  let throttledChunkCount = 0;
 
   function abortRequests() {
     for (const abortController of activeRequests) abortController.abort();
@@ -36,10 +37,19 @@ export function createNetworkLink(clock) {
 
     async waitForLink(byteCount) {
       if (bitsPerSecond === null) return;
-      await new Promise((resolve) => clock.startTimer(resolve, (byteCount * 8 * 1000) / bitsPerSecond));
+      const durationMs = (byteCount * 8 * 1000) / bitsPerSecond;
+      throttledChunkCount += 1;
+      await new Promise((resolve) => {
+        clock.startTimer(() => {
+          throttledChunkCount -= 1;
+          resolve();
+        }, durationMs);
+      });
     },
 
     controls: {
+      /** Whether a transfer is waiting for the clock because of `setBitRate`. */
+      isTransferThrottled: () => throttledChunkCount > 0,
       setAirplaneMode(isEnabled) {
         isConnected.setValue(!isEnabled);
         if (isEnabled) abortRequests();

@@ -5,10 +5,10 @@ import { createMemberDevice, createOwnerDevice, createTestDevice } from '../../s
 const WAIT_TIMEOUT_MS = 20_000;
 
 /** Starts one real server for the test file. The returned functions create devices that close with their test. */
-export function setUpDevices() {
+export function setUpDevices(serverOverrides) {
   let server;
   beforeAll(async () => {
-    server = await startTestServer();
+    server = await startTestServer(serverOverrides);
   });
   afterAll(() => server.close());
 
