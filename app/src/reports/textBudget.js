@@ -38,7 +38,8 @@ export function splitIntoLines(text, { widthPx, fontSizePx }) {
       continue;
     }
     lineWidthEm += getCharacterWidthEm(character);
-    if (lineWidthEm * fontSizePx > widthPx) {
+    // A space at the end of a line takes no width.
+    if (character !== ' ' && lineWidthEm * fontSizePx > widthPx) {
       const breakIndex = line.lastIndexOf(' ') + 1 || line.length;
       lines.push(line.slice(0, breakIndex));
       line = line.slice(breakIndex);
