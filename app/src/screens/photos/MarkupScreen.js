@@ -107,8 +107,9 @@ function MarkupEditor({ photo }) {
 
 export default function MarkupScreen({ route }) {
   const { t } = useTranslation();
-  const { status, photos, reload } = useProjectPhotos(route.params.projectId);
-  const photo = photos.find(({ id }) => id === route.params.photoId);
+  const { status, photos, deletedPhotos, reload } = useProjectPhotos(route.params.projectId);
+  // A deletion by a colleague must not discard a drawing in progress; the photo can still be restored.
+  const photo = [...photos, ...deletedPhotos].find(({ id }) => id === route.params.photoId);
   return photo ? (
     <MarkupEditor photo={photo} />
   ) : (

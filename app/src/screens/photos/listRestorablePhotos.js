@@ -1,9 +1,8 @@
-import { DAY_MS, getPurgeTimeMs, isPhotoPurged, LIMITS } from '@workmark/domain';
+import { DAY_MS, getPurgeTimeMs, LIMITS } from '@workmark/domain';
 
-/** Returns `[{ photo, remainingDayCount }]` for the deleted photos that still have an image, latest deletion first. */
+/** Returns `[{ photo, remainingDayCount }]`, latest deletion first. */
 export function listRestorablePhotos(deletedPhotos, nowMs) {
-  return deletedPhotos
-    .filter((photo) => !isPhotoPurged(photo))
+  return [...deletedPhotos]
     .sort((photo, otherPhoto) => getPurgeTimeMs(otherPhoto) - getPurgeTimeMs(photo))
     .map((photo) => ({ photo, remainingDayCount: getRemainingDayCount(photo, nowMs) }));
 }

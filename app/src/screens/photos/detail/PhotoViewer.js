@@ -50,14 +50,15 @@ export default function PhotoViewer({ photos, index, onSelectPhoto, isFullScreen
             className="mr-auto"
           />
         )}
-        <IconButton
-          variant="overlay"
-          icon={isFullScreen ? 'contract-outline' : 'expand-outline'}
-          label={t(isFullScreen ? 'photos.exitFullScreen' : 'photos.enterFullScreen')}
-          onPress={() => onFullScreenChange(!isFullScreen)}
-        />
         <IconButton variant="overlay" icon="pencil" label={t('markup.open')} onPress={openMarkup} />
       </View>
+      <IconButton
+        variant="overlay"
+        icon={isFullScreen ? 'contract-outline' : 'expand-outline'}
+        label={t(isFullScreen ? 'photos.exitFullScreen' : 'photos.enterFullScreen')}
+        onPress={() => onFullScreenChange(!isFullScreen)}
+        className="absolute right-3 top-3"
+      />
     </ThemeScope>
   );
 }

@@ -12,8 +12,10 @@ import { getPhotoTitle } from '../getPhotoTitle.js';
 
 const MAX_SCALE = 4;
 const ORIGINAL_STATUS_KEYS = { loading: 'photos.originalLoading', unavailable: 'photos.originalUnavailable' };
+const BACKDROP_BLUR_RADIUS = 24;
 
 const styles = StyleSheet.create({
+  backdrop: { opacity: 0.5 },
   // expo-image decodes at the view's layout size. Laying the original out at full zoom keeps its detail and still
   // bounds the memory that a very large image takes.
   original: {
@@ -26,6 +28,20 @@ const styles = StyleSheet.create({
     transformOrigin: 'top left',
   },
 });
+
+/** Fills the bars beside a photo whose shape differs from the viewer's. */
+function Backdrop({ photo }) {
+  const { uri } = usePhotoUri(photo, 'small');
+  if (!uri) return null;
+  return (
+    <Image
+      source={{ uri }}
+      cachePolicy="memory"
+      blurRadius={BACKDROP_BLUR_RADIUS}
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
+    />
+  );
+}
 
 function OriginalImage({ photo, onStatusChange }) {
   const { uri, status } = usePhotoUri(photo, 'original');
@@ -52,6 +68,7 @@ export default function ZoomablePhoto({ photo, showMarkup, isZoomed, onZoomChang
 
   return (
     <>
+      <Backdrop photo={photo} />
       <PhotoFrame photo={photo}>
         {(size) => (
           <ResumableZoom
@@ -63,15 +80,17 @@ export default function ZoomablePhoto({ photo, showMarkup, isZoomed, onZoomChang
             onPinchStart={() => onZoomChange(true)}
             onGestureEnd={handleGestureEnd}
           >
-            <PhotoImage photo={photo} size="large" showMarkup={false} style={size} />
-            <View
-              accessible
-              role="img"
-              aria-label={getPhotoTitle(photo)}
-              className="pointer-events-none absolute inset-0 overflow-hidden"
-            >
-              {isZoomed && <OriginalImage photo={photo} onStatusChange={setOriginalStatus} />}
-              {showMarkup && <MarkupOverlay shapes={photo.annotation.markup} imageSize={photo.capture} />}
+            <View style={size}>
+              <PhotoImage photo={photo} size="large" showMarkup={false} />
+              <View
+                accessible
+                role="img"
+                aria-label={getPhotoTitle(photo)}
+                className="pointer-events-none absolute inset-0 overflow-hidden"
+              >
+                {isZoomed && <OriginalImage photo={photo} onStatusChange={setOriginalStatus} />}
+                {showMarkup && <MarkupOverlay shapes={photo.annotation.markup} imageSize={photo.capture} />}
+              </View>
             </View>
           </ResumableZoom>
         )}

@@ -66,7 +66,8 @@ export default function CompareSlider({ before, after, size }) {
     <GestureDetector gesture={dragGesture}>
       <View
         accessible
-        role="slider"
+        // iOS derives the adjustable trait from this value, and not from role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('photos.pairs.slider')}
         aria-valuemin={0}
         aria-valuemax={100}

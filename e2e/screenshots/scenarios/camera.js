@@ -1,0 +1,126 @@
+import { expect } from '@playwright/test';
+import { getScenePath } from '../../../dev/src/scenes/renderScenes.js';
+import { getButton, openCamera, openPhoto, pinchOut, PROJECT_TITLE } from '../../support/photoActions.js';
+
+async function startInCamera(device, switches = {}) {
+  await device.startSignedIn({ projects: [{ title: PROJECT_TITLE, reference: 'P-0042' }] });
+  await device.setSwitches(switches);
+  await openCamera(device);
+}
+
+async function takeShots(page, count) {
+  await page.getByRole('radio', { name: 'During' }).click();
+  await getButton(page, 'Take photo').click({ clickCount: count });
+  await expect(page.getByRole('button', { name: /^Caption photo/ }).locator('img')).toHaveCount(count);
+}
+
+async function startWithOverlay(device) {
+  const imagePath = await getScenePath('consumer-unit-after');
+  await device.startSignedIn({ projects: [{ photos: [{ stage: 'before', imagePath }] }] });
+  await openPhoto(device);
+  await device.page.getByRole('button', { name: /^Take after photo/ }).click();
+  await device.page.getByTestId('before-overlay').locator('img').waitFor();
+}
+
+function createSwitchScenario({ name, variants, switches, expectedText }) {
+  return {
+    name,
+    variants,
+    async run({ device, page }) {
+      await startInCamera(device, switches);
+      await page.getByText(expectedText).waitFor();
+    },
+  };
+}
+
+export const scenarios = [
+  {
+    name: 'camera-shots',
+    variants: ['phone', 'tablet', 'narrow', 'largeText'],
+    async run({ device, page }) {
+      await startInCamera(device);
+      await takeShots(page, 3);
+    },
+  },
+  {
+    name: 'camera-landscape-zoomed',
+    async run({ device, page }) {
+      await startInCamera(device, { locationSignal: 'approximate' });
+      await takeShots(page, 2);
+      await page.setViewportSize({ width: 844, height: 390 });
+      await getButton(page, 'Flash off').click();
+      await page.getByRole('switch', { name: 'Torch' }).click();
+      await pinchOut(page.getByTestId('viewfinder'));
+      await getButton(page, 'Reset zoom').waitFor();
+    },
+  },
+  createSwitchScenario({
+    name: 'camera-permission',
+    variants: ['phone', 'narrow'],
+    switches: { cameraPermission: 'undetermined' },
+    expectedText: 'Prove what you did',
+  }),
+  createSwitchScenario({
+    name: 'camera-denied',
+    switches: { cameraPermission: 'denied' },
+    expectedText: 'Camera access is off',
+  }),
+  createSwitchScenario({
+    name: 'camera-location-denied',
+    switches: { locationPermission: 'denied' },
+    expectedText: 'Location not recorded',
+  }),
+  createSwitchScenario({
+    name: 'camera-low-storage',
+    switches: { storage: 'low', locationSignal: 'none' },
+    expectedText: 'Phone nearly full',
+  }),
+  createSwitchScenario({
+    name: 'camera-failed',
+    switches: { cameraFailure: 'start' },
+    expectedText: 'The camera didn’t start',
+  }),
+  {
+    name: 'camera-missed-shot',
+    async run({ device, page }) {
+      await startInCamera(device, { cameraFailure: 'capture' });
+      await getButton(page, 'Take photo').click();
+      await page.getByText('That photo wasn’t taken').waitFor();
+    },
+  },
+  {
+    name: 'camera-save-failed',
+    variants: ['phone', 'narrow'],
+    async run({ device, page }) {
+      await startInCamera(device, { storage: 'full' });
+      await getButton(page, 'Take photo').click();
+      await page.getByText('1 photo not saved yet').waitFor();
+    },
+  },
+  {
+    name: 'camera-caption',
+    async run({ device, page }) {
+      await startInCamera(device);
+      await takeShots(page, 3);
+      for (const [index, caption] of ['Old fuse board, no RCD', 'Tested and labelled'].entries()) {
+        await page.getByRole('button', { name: `Caption photo ${index + 1}` }).click();
+        await page.getByRole('textbox', { name: 'Caption' }).fill(caption);
+        await getButton(page, 'Save caption').click();
+      }
+      await getButton(page, 'Caption last photo').click();
+      await getButton(page, 'Tested and labelled').hover();
+    },
+  },
+  { name: 'camera-before-overlay', variants: ['phone', 'tablet'], run: ({ device }) => startWithOverlay(device) },
+  {
+    name: 'camera-paired',
+    async run({ device, page }) {
+      await startWithOverlay(device);
+      await getButton(page, 'Take photo').click();
+      await page
+        .getByRole('button', { name: /^Caption photo/ })
+        .locator('img')
+        .waitFor();
+    },
+  },
+];
