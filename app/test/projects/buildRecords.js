@@ -5,6 +5,18 @@ function indexById(records) {
 }
 
 /** The record part of the store's state, from arrays. */
-export function buildRecords({ workspace = buildWorkspace(), projects = [], customers = [], sites = [] } = {}) {
-  return { workspace, projects: indexById(projects), customers: indexById(customers), sites: indexById(sites) };
+export function buildRecords({
+  workspace = buildWorkspace(),
+  projects = [],
+  customers = [],
+  sites = [],
+  reports = [],
+} = {}) {
+  return {
+    workspace,
+    projects: indexById(projects),
+    customers: indexById(customers),
+    sites: indexById(sites),
+    reports: indexById(reports),
+  };
 }

@@ -129,6 +129,7 @@ export const projects = {
     captionTitle: 'Caption for $t(common.photoCount)',
     captionReplaces_one: 'This replaces {{count}} existing caption.',
     captionReplaces_other: 'This replaces {{count}} existing captions.',
+    newCaption: 'New caption',
     saveCaption: 'Save caption',
     removeCaption: 'Remove caption',
     captioned: 'Caption saved on $t(common.photoCount)',

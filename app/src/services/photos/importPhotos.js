@@ -4,6 +4,7 @@ import { AppError, getErrorCode } from '../errors.js';
 import { readImageFormat } from '../files/readImageFormat.js';
 
 const CONVERSION_JPEG_QUALITY = 0.9;
+const DECODE_CHECK_EDGE_PX = 256;
 const PICKER_PROJECT_PREFERENCE = 'pickerProjectId';
 
 /** Opens the system picker. `projectId` is stored meanwhile, because Android may terminate the app behind it. */
@@ -59,13 +60,24 @@ async function preparePicture({ files, images }, uri) {
   if (widthPx * heightPx > LIMITS.photoPixels) {
     throw new AppError('too_many_pixels', `${widthPx} x ${heightPx} exceeds ${LIMITS.photoPixels} pixels`);
   }
-  if ((await readImageFormat(files, uri)) === 'jpeg') return { uri, widthPx, heightPx };
+  if ((await readImageFormat(files, uri)) === 'jpeg') {
+    await requireDecodable({ files, images }, uri);
+    return { uri, widthPx, heightPx };
+  }
 
   const picture = await images
     .resize({ uri, format: 'jpeg', quality: CONVERSION_JPEG_QUALITY })
     .catch(rethrowDecodeError);
   await requireByteCountWithinLimit(files, picture.uri);
   return picture;
+}
+
+// A truncated download has a valid header and size, but no rendition could ever be made of it.
+async function requireDecodable({ files, images }, uri) {
+  const thumbnail = await images
+    .resize({ uri, maxEdgePx: DECODE_CHECK_EDGE_PX, format: 'jpeg' })
+    .catch(rethrowDecodeError);
+  await files.remove(thumbnail.uri);
 }
 
 async function requireByteCountWithinLimit(files, uri) {

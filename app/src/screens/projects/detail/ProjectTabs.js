@@ -9,7 +9,7 @@ export default function ProjectTabs({ projectId, selectedTab, onSelectTab, selec
   const { t } = useTranslation();
   const { photoCount, reportCount } = useProjectCounts(projectId);
   const countsByTab = { photos: photoCount, reports: reportCount, details: 0 };
-  const canSelect = selectedTab === 'photos' && photoCount > 0;
+  const canSelect = selectedTab === 'photos' && photoCount > 0 && !selection.isActive;
 
   function selectTab(tab) {
     selection.endSelection();
@@ -30,8 +30,8 @@ export default function ProjectTabs({ projectId, selectedTab, onSelectTab, selec
       {canSelect && (
         <Button
           variant="link"
-          label={t(selection.isActive ? 'common.done' : 'projects.selection.start')}
-          onPress={selection.isActive ? selection.endSelection : () => selection.selectPhotos([])}
+          label={t('projects.selection.start')}
+          onPress={() => selection.selectPhotos([])}
           className="ml-auto"
         />
       )}

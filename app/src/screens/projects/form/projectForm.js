@@ -2,6 +2,7 @@
 import { allowBlank, customerSchema, idSchema, projectSchema, siteSchema } from '@workmark/domain';
 import { z } from 'zod';
 import { getNextReference } from '../../../services/store/selectors.js';
+import { formatAddress } from '../../../utils/format.js';
 import { getChangedFields } from '../../../utils/getChangedFields.js';
 import { searchEntries } from '../../../utils/search.js';
 import { listActiveRecords, listCustomerRecords } from '../../../utils/searchIndexes.js';
@@ -57,8 +58,8 @@ export function listCustomerSuggestions(customerIndex, typedName) {
 }
 
 export function findCustomerByName(customers, name) {
-  const comparisonKey = getComparisonKey(name);
-  return listActiveRecords(customers).find((customer) => getComparisonKey(customer.name) === comparisonKey);
+  const nameKey = getNameKey(name);
+  return listActiveRecords(customers).find((customer) => getNameKey(customer.name) === nameKey);
 }
 
 /**
@@ -104,12 +105,16 @@ function resolveParents(state, values, createUuid) {
 }
 
 function findSiteByAddress(sites, address) {
-  return sites.find((site) =>
-    ADDRESS_FIELDS.every((field) => getComparisonKey(site[field]) === getComparisonKey(address[field])),
-  );
+  const addressKey = getAddressKey(address);
+  return sites.find((site) => getAddressKey(site) === addressKey);
 }
 
-// "J. Sample" equals "j sample", and "HG1 2AB" equals "hg12ab".
-function getComparisonKey(text) {
-  return (text ?? '').toLowerCase().replace(/[\s.'’]/g, '');
+// Spaces are significant outside the postcode: "Flat 1 14" is not "Flat 11 4".
+function getAddressKey(address) {
+  return formatAddress({ ...address, postcode: address.postcode?.replace(/ /g, '') }).toLowerCase();
+}
+
+// "J. Sample" equals "j sample".
+function getNameKey(name) {
+  return name.toLowerCase().replace(/[\s.'’]/g, '');
 }

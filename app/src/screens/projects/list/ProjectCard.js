@@ -21,6 +21,8 @@ function ProjectCard({ project, subtitle, uploadCount, isSelected, onOpen }) {
 
   function openCamera() {
     haptics.triggerImpact();
+    // Project Detail opens under the camera, so that Done returns to it.
+    onOpen(project.id);
     navigation.navigate('Camera', { projectId: project.id });
   }
 

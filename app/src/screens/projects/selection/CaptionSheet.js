@@ -46,7 +46,7 @@ export default function CaptionSheet({ isVisible, photos, onApply, onClose }) {
       <FormField
         control={form.control}
         name="caption"
-        label={t('projects.selection.actions.caption')}
+        label={t('projects.selection.newCaption')}
         hint={captionCount > 0 ? t('projects.selection.captionReplaces', { count: captionCount }) : undefined}
         characterLimit={LIMITS.captionLength}
         multiline

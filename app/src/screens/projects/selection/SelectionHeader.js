@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button.js';
+import Chip from '../../../components/Chip.js';
 import IconButton from '../../../components/IconButton.js';
 import ScreenHeader from '../../../components/ScreenHeader.js';
 
@@ -11,8 +11,7 @@ export default function SelectionHeader({ selection, photos }) {
       title={t('projects.selection.title', { count: selection.photos.length })}
       left={<IconButton icon="close" label={t('projects.selection.cancel')} onPress={selection.endSelection} />}
       right={
-        <Button
-          variant="link"
+        <Chip
           label={t(areAllSelected ? 'projects.selection.none' : 'projects.selection.all')}
           onPress={() => selection.selectPhotos(areAllSelected ? [] : photos)}
         />

@@ -1,0 +1,82 @@
+// The records that the project and customer screenshots show.
+import { randomUUID } from 'node:crypto';
+import { buildReportFields } from '../../domain/test/factories.js';
+
+export const ALL_VARIANTS = ['phone', 'tablet', 'narrow', 'largeText'];
+
+export function buildPhotos(countsByStage) {
+  return Object.entries(countsByStage).flatMap(([stage, count]) => Array.from({ length: count }, () => ({ stage })));
+}
+
+export const LETTINGS_CUSTOMER = {
+  name: 'Northgate Lettings',
+  contactName: 'Dana Hughes',
+  phone: '0113 496 0456',
+  email: 'repairs@northgate.example',
+  notes: 'Collect keys from the office before 9. Needs a report with every invoice.',
+};
+
+export const KITCHEN_PROJECT = {
+  title: 'Kitchen rewire',
+  reference: 'P-0042',
+  jobDetails: 'Replace kitchen ring and lighting circuits. Fit six double sockets and a cooker isolator.',
+  notes: 'Key safe by the side gate. Dog in the garden.',
+  photos: [
+    ...buildPhotos({ before: 3, during: 3 }),
+    { stage: 'defect', caption: 'Leaking trap under the sink' },
+    { stage: 'defect', includeInReport: false },
+  ],
+};
+
+export const LETTINGS_PROJECTS = [
+  {
+    title: 'Annual safety check',
+    reference: 'P-0036',
+    customer: LETTINGS_CUSTOMER,
+    site: { line1: '27 Victoria Terrace', town: 'Leeds', postcode: 'LS6 1DL' },
+    photos: buildPhotos({ completed: 1 }),
+  },
+  {
+    title: 'Leak above flat 2',
+    reference: 'P-0041',
+    customer: LETTINGS_CUSTOMER,
+    site: { line1: '8 Canal Wharf', line2: 'Flat 2', town: 'Leeds', postcode: 'LS11 5PS' },
+    photos: buildPhotos({ before: 2, defect: 1 }),
+  },
+];
+
+export const OTHER_PROJECTS = [
+  { title: 'Garage sockets', reference: 'P-0021', archivedAt: '2026-11-02T09:00:00Z' },
+  {
+    title: 'Shower room refit',
+    reference: 'P-0038',
+    customer: { name: 'Oakfield House', contactName: 'Mrs Aldridge' },
+    site: { line1: '2 Grove Road', town: 'Ilkley', postcode: 'LS29 9PF' },
+  },
+  {
+    title: 'Shop board upgrade',
+    reference: 'P-0039',
+    customer: { name: 'Mill Lane Bakery', phone: '01632 960 118' },
+    site: { line1: '5 Kirkgate', town: 'Otley', postcode: 'LS21 3HJ' },
+    photos: buildPhotos({ before: 1, during: 1, after: 1, completed: 1 }),
+  },
+];
+
+export const ALL_PROJECTS = [LETTINGS_PROJECTS[0], ...OTHER_PROJECTS, LETTINGS_PROJECTS[1], KITCHEN_PROJECT];
+
+export const LONG_TEXT_PROJECT = {
+  title: 'Full rewire of the ground floor, loft conversion and detached garage, with a new three-phase supply',
+  reference: 'WO-2027-HARROGATE-COUNCIL-000184/B',
+  customer: {
+    name: 'The Harrogate and Knaresborough Residential Property Management Company',
+    contactName: 'Bartholomew Featherstonehaugh-Cholmondeley',
+    email: 'planned.maintenance.department@harrogate-and-knaresborough.example',
+  },
+  site: { line1: 'The Old Coach House, 148 Upper Wetherby Road', town: 'Sutton-under-Whitestonecliffe' },
+  photos: buildPhotos({ before: 2 }),
+};
+
+export function addReport(owner, { id: projectId, title, photos }) {
+  const fields = buildReportFields({ projectId, title, photoIds: photos.map(({ id }) => id) });
+  return owner.pushMutations([{ type: 'report.create', recordId: randomUUID(), fields }]);
+}
