@@ -3,8 +3,14 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { VIEWPORTS } from '../dev/preview/src/viewports.js';
 import { findChromium } from '../dev/src/device/findChromium.js';
+import { loadEnvFile } from '../dev/src/runner/loadEnvFile.js';
 
 const MAX_WORKER_COUNT = 4;
+
+// Chromium preloads its address bar's web UI in every context, which costs about a second of CPU time per test.
+const CHROMIUM_ARGS = ['--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,InitialWebUI,PreloadTopChromeWebUI'];
+
+loadEnvFile();
 
 // Workers inherit the variable. Playwright empties its output directory, so concurrent runs need one each.
 process.env.TEST_RUN_ID ??= String(process.pid);
@@ -21,12 +27,14 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
     viewport: VIEWPORTS.phone,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
     navigationTimeout: 60_000,
     screenshot: 'only-on-failure',
+    // page.route does not see the requests that the preview's service worker handles.
+    serviceWorkers: 'block',
   },
 });

@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { LogBox } from 'react-native';
 import { createBrowserPlatform } from './src/createBrowserPlatform.js';
 import { KNOWN_BROWSER_ERRORS } from './src/knownBrowserErrors.js';
+import { startOfflineRelay } from './src/startOfflineRelay.js';
 import { switchStore } from './src/switchStore.js';
 import { showSystemBars } from './src/systemBars.js';
 
@@ -14,5 +15,6 @@ const platform = createBrowserPlatform();
 window.preview = { platform, services: getAppServices(platform), setSwitches: switchStore.update };
 
 LogBox.ignoreLogs(KNOWN_BROWSER_ERRORS);
+startOfflineRelay();
 if (new URLSearchParams(location.search).has('systemBars')) showSystemBars();
 registerRootComponent(() => <App platform={platform} />);

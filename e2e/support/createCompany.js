@@ -1,8 +1,9 @@
 // Arranges a workspace and its records on the server, through the API.
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { listJpegPaths } from '../../dev/src/device/createCameraSource.js';
+import { hashContent } from '../../dev/src/device/createCrypto.js';
 import { getCameraDirectory } from '../../dev/src/scenes/renderScenes.js';
 import { buildCapture } from '../../domain/test/factories.js';
 
@@ -33,7 +34,7 @@ async function createPhoto(owner, { projectId, capturedAt, imagePath, ...photo }
   const { id = randomUUID(), capture: captureOverrides, isUploaded = true, isDeleted = false, ...annotation } = photo;
   const bytes = await readFile(imagePath);
   const { width: widthPx, height: heightPx } = (await sharp(bytes).metadata()).autoOrient;
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  const sha256 = hashContent(bytes);
   const capture = buildCapture({ id, projectId, capturedAt, widthPx, heightPx, sha256, ...captureOverrides });
 
   await owner.pushMutations([{ type: 'photo.create', recordId: id, fields: { capture, annotation } }]);

@@ -1,5 +1,4 @@
 // npm run dev, npm run dev:memory: the API, the mailbox, the browser preview and Metro for a phone.
-import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -7,10 +6,11 @@ import { getDevelopmentDatabaseUrl } from '@workmark/server/test/support/databas
 import { startFaultProxy } from '../faults/startFaultProxy.js';
 import { startGateway } from '../gateway/startGateway.js';
 import { startMailbox } from '../mailbox/startMailbox.js';
-import { APP_DIRECTORY, DATA_DIRECTORY, PREVIEW_DIRECTORY, ROOT_DIRECTORY } from '../paths.js';
+import { APP_DIRECTORY, DATA_DIRECTORY, PREVIEW_DIRECTORY } from '../paths.js';
 import { choosePort, findLanAddress } from '../runner/addresses.js';
 import { checkPrerequisites } from '../runner/checkPrerequisites.js';
 import { buildPreviewBundle, startMetro } from '../runner/expoCli.js';
+import { loadEnvFile } from '../runner/loadEnvFile.js';
 import { publishAddresses } from '../runner/runningEnvironment.js';
 import { startApi } from '../runner/startApi.js';
 import { getCameraDirectory } from '../scenes/renderScenes.js';
@@ -84,8 +84,7 @@ Sign in with any e-mail address. Its code appears here and in the preview's mail
 // The servers run in this process, and the Metro and Chromium children are killed on its "exit" event.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(0));
 
-const envFilePath = path.join(ROOT_DIRECTORY, '.env');
-if (existsSync(envFilePath)) process.loadEnvFile(envFilePath);
+loadEnvFile();
 
 try {
   const { values: options } = parseArgs({ options: { memory: { type: 'boolean' } } });
