@@ -1,10 +1,8 @@
 // npm run dev:seed: adds the demo company to the running dev server, or else to the development database.
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { getDevelopmentDatabaseUrl } from '@workmark/server/test/support/databases.js';
 import { startMailbox } from '../mailbox/startMailbox.js';
-import { ROOT_DIRECTORY } from '../paths.js';
 import { checkPrerequisites } from '../runner/checkPrerequisites.js';
+import { loadEnvFile } from '../runner/loadEnvFile.js';
 import { findRunningEnvironment } from '../runner/runningEnvironment.js';
 import { startApi } from '../runner/startApi.js';
 import { seedDemoCompany } from '../seed/seedDemoCompany.js';
@@ -35,8 +33,7 @@ async function runSeed() {
   for (const { role, name, email } of TEST_LOGINS) console.log(`  ${role.padEnd(10)}${name.padEnd(15)}${email}`);
 }
 
-const envFilePath = path.join(ROOT_DIRECTORY, '.env');
-if (existsSync(envFilePath)) process.loadEnvFile(envFilePath);
+loadEnvFile();
 
 try {
   await runSeed();

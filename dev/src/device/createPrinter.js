@@ -1,6 +1,5 @@
 // Prints with a real Chromium, under the restrictions of a phone's print WebView.
-import { chromium } from 'playwright-core';
-import { findChromium } from './findChromium.js';
+import { launchChromium } from './launchChromium.js';
 
 // Android's WebView base64-encodes the HTML and discards a data URL above 20 MiB.
 const ANDROID_MAX_HTML_BYTES = 15_500_000;
@@ -11,9 +10,7 @@ export function createPrinter(disk, { maxHtmlBytes = ANDROID_MAX_HTML_BYTES } = 
   let isPrinting = false;
 
   async function renderPdf(html, outputPath) {
-    if (!browser?.isConnected()) {
-      browser = await chromium.launch({ executablePath: findChromium(), handleSIGINT: false });
-    }
+    if (!browser?.isConnected()) browser = await launchChromium();
     const page = await browser.newPage({ javaScriptEnabled: false });
     try {
       // Only data URIs load, and backgrounds print only where the HTML sets print-color-adjust, as on iOS.

@@ -1,8 +1,7 @@
 // Drawn site scenes for the stand-in camera, the demo company and screenshots, rendered to JPEG on first use.
 import path from 'node:path';
-import { chromium } from 'playwright-core';
 import { hashContent } from '../device/createCrypto.js';
-import { findChromium } from '../device/findChromium.js';
+import { launchChromium } from '../device/launchChromium.js';
 import { getCachedFile } from './getCachedFile.js';
 import { drawBoilerAfter, drawBoilerBefore } from './subjects/boiler.js';
 import { drawConsumerUnitAfter, drawConsumerUnitBefore } from './subjects/consumerUnit.js';
@@ -51,7 +50,7 @@ async function renderMissingScenes() {
   try {
     for (const name of SCENE_NAMES) {
       scenePath = await getCachedFile(`${SCENE_DIRECTORY}/${getFileName(name)}`, async () => {
-        browser ??= await chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu'] });
+        browser ??= await launchChromium();
         return renderJpeg(browser, SVG_BY_SCENE[name]);
       });
     }
