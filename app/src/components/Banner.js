@@ -34,7 +34,7 @@ export default function Banner({
             onPress={action.onPress}
             className="-mb-3 -mt-1 min-h-11 min-w-11 justify-center self-start active:opacity-60"
           >
-            <AppText variant="rowTitle" tone={`${tone}-ink`}>
+            <AppText variant="rowTitle" tone={tone === 'neutral' ? 'link' : `${tone}-ink`}>
               {action.label}
             </AppText>
           </Pressable>

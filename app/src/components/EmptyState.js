@@ -8,7 +8,7 @@ import Icon from './Icon.js';
 export default function EmptyState({ icon, title, message, tone = 'warning', action, className = '', children }) {
   const { colours } = useTheme();
   return (
-    <View className={`w-full max-w-[420px] grow items-center justify-center gap-3 self-center px-8 py-8 ${className}`}>
+    <View className={`w-full max-w-[356px] grow items-center justify-center gap-3 self-center px-8 py-8 ${className}`}>
       <View
         className="mb-1 h-[104px] w-[104px] items-center justify-center rounded-full"
         style={{ backgroundColor: colours[`${tone}-tint`] }}

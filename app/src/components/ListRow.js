@@ -7,6 +7,7 @@ import IconTile from './IconTile.js';
 /** `left` stands in for the icon tile and `right` for the chevron. `children` go under the subtitle. */
 export default function ListRow({
   title,
+  titleLineCount = 2,
   subtitle,
   subtitleTone = 'secondary',
   icon,
@@ -28,7 +29,7 @@ export default function ListRow({
     >
       {icon ? <IconTile icon={icon} isDestructive={isDestructive} /> : left}
       <View className="flex-1 gap-px">
-        <AppText variant="rowTitle" tone={isDestructive ? 'danger-ink' : 'ink'} numberOfLines={2}>
+        <AppText variant="rowTitle" tone={isDestructive ? 'danger-ink' : 'ink'} numberOfLines={titleLineCount}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

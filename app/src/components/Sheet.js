@@ -17,6 +17,7 @@ const HIDE_DURATION_MS = 180;
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  content: { paddingHorizontal: LAYOUT.gutter, paddingTop: 4, paddingBottom: 4 },
   frame: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
 });
 
@@ -31,6 +32,8 @@ export default function Sheet({ isVisible, onClose, title, footer, isScrollable 
   const { isTablet, width, height } = useLayout();
   const insets = useSafeAreaInsets();
   const [dismissal, setDismissal] = useState(null);
+  const bottomPadding = { paddingBottom: isTablet ? LAYOUT.gutter : Math.max(insets.bottom, LAYOUT.gutter) };
+  const isScrollViewLast = isScrollable && !footer;
 
   // The first request wins, so a second tap during the animation cannot replace the chosen action.
   const closeSheet = (action) => setDismissal((current) => current ?? { action });
@@ -74,7 +77,7 @@ export default function Sheet({ isVisible, onClose, title, footer, isScrollable 
             <View
               onAccessibilityEscape={handleCancel}
               className={`shrink border-border bg-page ${isTablet ? 'mb-gutter rounded-sheet border' : 'rounded-t-sheet border-t'}`}
-              style={{ paddingBottom: isTablet ? LAYOUT.gutter : Math.max(insets.bottom, LAYOUT.gutter) }}
+              style={isScrollViewLast ? undefined : bottomPadding}
             >
               <View className="flex-row items-center gap-3 px-gutter pb-2 pt-3.5">
                 <AppText role="heading" variant="title" numberOfLines={3} className="flex-1">
@@ -86,7 +89,7 @@ export default function Sheet({ isVisible, onClose, title, footer, isScrollable 
                 <ScrollView
                   alwaysBounceVertical={false}
                   keyboardShouldPersistTaps="handled"
-                  contentContainerClassName="px-gutter py-1"
+                  contentContainerStyle={[styles.content, isScrollViewLast && bottomPadding]}
                 >
                   {children}
                 </ScrollView>

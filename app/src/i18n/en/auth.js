@@ -22,7 +22,7 @@ export const auth = {
     ownCompanyTitle: 'Or set up your own company',
     companyName: 'Company name',
     userName: 'Your name (optional)',
-    userNameHint: 'Shown on the photos you take and the reports you make.',
+    userNameHint: 'Shown on your photos and reports.',
     submit: 'Create company',
     joiningTitle: 'Joining a team?',
     joiningMessage: 'Ask them to invite {{email}}.',
@@ -37,7 +37,7 @@ export const auth = {
   },
   removed: {
     title: 'You’re no longer in {{company}}',
-    message: 'You’ve been removed from the team, so its projects have been cleared from this phone.',
+    message: 'You were removed from the team, so its projects have left this phone.',
     pendingTitle: 'Not uploaded: {{work}}',
     pendingMessage: 'This work is safe on this phone and will upload if you’re invited back.',
     savePhotos: 'Save photos',

@@ -7,7 +7,7 @@ export const settings = {
     title: 'Your name',
     add: 'Add your name',
     editHint: 'Changes your name',
-    hint: 'Shown on the photos you take and the reports you make. Without it, we show your e-mail.',
+    hint: 'Shown on your photos and reports. Without it, we show your e-mail.',
     saved: 'Name saved',
   },
   companyName: {
@@ -37,7 +37,7 @@ export const settings = {
     free: '{{size}} free on this phone',
     freeable: 'Already on the server',
     pending: 'Not uploaded yet',
-    other: 'Previews and logo',
+    other: 'Logo and other files',
     explanation:
       'Freeing up space only removes files the server has confirmed. They download again when you need them.',
     freeUp: 'Free up space',
@@ -78,7 +78,7 @@ export const settings = {
     handOverTitle: 'Hand over first',
     handOverMessage: 'You’re the only owner of {{company}}. Make someone else an owner, then come back.',
     openTeam: 'Open Team',
-    pendingWork: 'Not uploaded yet: {{work}}. Your company won’t get this work if you delete your account now.',
+    pendingWork: 'Not uploaded yet: {{work}}. This work won’t upload once your account is deleted.',
     submit: 'Delete my account',
     deleted: 'Account deleted',
   },

@@ -13,10 +13,10 @@ export const team = {
   aloneTitle: 'Bring your team in',
   aloneMessage: 'Engineers take the photos, the office makes the report, and nobody sends anything by hand.',
   roleDescriptions: {
-    owner: 'Everything, including roles and other owners',
-    admin: 'Office work, plus branding and the team',
-    office: 'Manages customers, projects and reports',
-    engineer: 'Takes photos, adds jobs and makes reports',
+    owner: 'Everything, including roles',
+    admin: 'Office, plus branding and team',
+    office: 'Manages jobs and customers',
+    engineer: 'Takes photos, makes reports',
   },
   invite: {
     title: 'Invite someone',

@@ -33,7 +33,8 @@ export default function CodeInput({ code, hasError, onChange }) {
   const cellsRef = useRef(null);
 
   // `setValue` focuses the cell of its last character, so a trailing space selects the first empty cell.
-  const updateCells = useCallback(() => cellsRef.current.setValue(`${code} `), [code]);
+  // `autoFocus` can fire `onFocus` before the ref is set.
+  const updateCells = useCallback(() => cellsRef.current?.setValue(`${code} `), [code]);
   useLayoutEffect(updateCells, [updateCells]);
 
   function handleChangeText(cellText) {
@@ -50,6 +51,7 @@ export default function CodeInput({ code, hasError, onChange }) {
       ref={cellsRef}
       inputCount={CODE_LENGTH}
       accessibilityLabel={t('auth.code.label')}
+      autoFocus
       autoComplete="one-time-code"
       keyboardType="number-pad"
       keyboardAppearance={scheme}

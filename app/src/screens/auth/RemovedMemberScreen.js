@@ -40,7 +40,7 @@ export default function RemovedMemberScreen({ notice }) {
           variant={hasPhotos ? 'secondary' : 'primary'}
           label={t('auth.removed.continue')}
           onPress={() => runAction(session.dismissRemovalNotice)}
-          className="flex-auto"
+          className="shrink grow"
         />
         {hasPhotos && (
           <Button
@@ -48,7 +48,7 @@ export default function RemovedMemberScreen({ notice }) {
             label={t('auth.removed.savePhotos')}
             isLoading={isSaving}
             onPress={savePhotos}
-            className="flex-auto"
+            className="shrink grow"
           />
         )}
       </BottomBar>

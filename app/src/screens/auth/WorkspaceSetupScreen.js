@@ -2,7 +2,6 @@ import { profileSchema, workspaceNameSchema } from '@workmark/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Banner from '../../components/Banner.js';
-import Button from '../../components/Button.js';
 import FormField from '../../components/FormField.js';
 import FormIntroduction from '../../components/FormIntroduction.js';
 import FormScreen from '../../components/FormScreen.js';
@@ -15,10 +14,11 @@ import { useToast } from '../../hooks/useToast.js';
 import { getNextFieldProps } from '../../utils/getNextFieldProps.js';
 import InviteCard from '../settings/account/InviteCard.js';
 import RetainedWorkBanners from '../settings/account/RetainedWorkBanners.js';
+import AccountMenu from './AccountMenu.js';
 
 const setupSchema = workspaceNameSchema.extend({ userName: profileSchema.shape.name });
 
-export default function WorkspaceSetupScreen({ navigation }) {
+export default function WorkspaceSetupScreen() {
   const { t } = useTranslation();
   const { session } = useAppServices();
   const { showToast } = useToast();
@@ -41,9 +41,7 @@ export default function WorkspaceSetupScreen({ navigation }) {
   return (
     <FormScreen
       headerLeft={null}
-      headerRight={
-        <Button variant="link" label={t('settings.signOut.label')} onPress={() => runAction(session.signOut)} />
-      }
+      headerRight={<AccountMenu email={user.email} />}
       submitLabel={t('auth.setup.submit')}
       submitVariant={hasInvites ? 'secondary' : 'primary'}
       isSubmitting={form.formState.isSubmitting}
@@ -92,12 +90,6 @@ export default function WorkspaceSetupScreen({ navigation }) {
           className="mt-2"
         />
       )}
-      <Button
-        variant="link"
-        label={t('settings.deleteAccount.title')}
-        onPress={() => navigation.navigate('DeleteAccount')}
-        className="-mb-3 mt-auto self-center"
-      />
     </FormScreen>
   );
 }

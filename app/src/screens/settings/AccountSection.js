@@ -16,6 +16,7 @@ import { useRecords } from '../../hooks/useRecords.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useWorkspaceServices } from '../../hooks/useWorkspaceServices.js';
 import { describePendingWork } from '../../i18n/describePendingWork.js';
+import { sumPendingWork } from './account/sumPendingWork.js';
 import Section from './Section.js';
 import { getOwnership } from './team/teamMembers.js';
 import { useMembers } from './team/useMembers.js';
@@ -65,22 +66,23 @@ export default function AccountSection() {
   const { email } = useSession((state) => state.user);
   const company = useRecords((state) => state.workspace.name);
   const ownership = getOwnership(useActor(), useMembers());
-  const work = describePendingWork(usePendingWork());
-  const messageKey = work ? 'pendingMessage' : 'message';
+  const pendingWork = usePendingWork();
 
   function handleSignOut() {
+    const work = describePendingWork(sumPendingWork(session));
     requestConfirmation({
       title: t('settings.signOut.title'),
-      message: t(`settings.signOut.${messageKey}`, { work, email }),
+      message: t(work ? 'settings.signOut.pendingMessage' : 'settings.signOut.message', { work, email }),
       confirmLabel: t('settings.signOut.label'),
       onConfirm: () => runAction(session.signOut),
     });
   }
 
   function handleLeave() {
+    const work = describePendingWork(pendingWork);
     requestConfirmation({
       title: t('settings.leave.title', { company }),
-      message: t(`settings.leave.${messageKey}`, { work }),
+      message: t(work ? 'settings.leave.pendingMessage' : 'settings.leave.message', { work }),
       confirmLabel: t('settings.leave.confirm'),
       isDestructive: true,
       onConfirm: () => runAction(session.leaveWorkspace),
@@ -88,10 +90,7 @@ export default function AccountSection() {
   }
 
   function handleDeleteAccount() {
-    navigation.navigate(
-      'DeleteAccount',
-      ownership === 'soleMember' ? { deletedCompany: company } : { pendingWork: work },
-    );
+    navigation.navigate('DeleteAccount', { deletedCompany: ownership === 'soleMember' ? company : null });
   }
 
   function explainHandOver() {

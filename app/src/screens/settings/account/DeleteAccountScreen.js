@@ -9,14 +9,16 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useMemberships } from '../../../hooks/useMemberships.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { useToast } from '../../../hooks/useToast.js';
+import { describePendingWork } from '../../../i18n/describePendingWork.js';
 import { getErrorCode } from '../../../services/errors.js';
+import { sumPendingWork } from './sumPendingWork.js';
 
 /**
  * `deletedCompany` names the open workspace when the user is its only member. This device does not know the members
  * of the user's other workspaces, so it offers a field for each one they own; the server decides which it needs.
  */
 export default function DeleteAccountScreen({ route }) {
-  const { deletedCompany, pendingWork } = route.params ?? {};
+  const deletedCompany = route.params?.deletedCompany;
   const { t } = useTranslation();
   const { session } = useAppServices();
   const { showToast } = useToast();
@@ -24,6 +26,7 @@ export default function DeleteAccountScreen({ route }) {
   const { email } = useSession((state) => state.user);
   const openWorkspaceId = useSession((state) => state.workspaceServices?.workspaceId);
   const ownerships = useMemberships('active').filter(({ role }) => role === 'owner');
+  const pendingWork = describePendingWork(sumPendingWork(session));
   const [typedNames, setTypedNames] = useState({});
   const [isConfirmationMissing, setIsConfirmationMissing] = useState(false);
   // A refusal can also mean that the open workspace lost its other members since the last sync.

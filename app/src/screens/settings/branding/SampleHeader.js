@@ -46,10 +46,10 @@ export default function SampleHeader({ control, companyName, logoUri }) {
       <View className="gap-2.5 rounded-t-md bg-paper p-3.5" style={SHADOWS.card}>
         <View className="min-h-9 flex-row items-center gap-2">
           {logoUri && <SampleLogo uri={logoUri} />}
-          <PaperText className="flex-1 text-[13px] text-paper-ink" style={{ fontWeight: 'bold' }}>
+          <PaperText className="min-w-[76px] flex-1 text-[13px] text-paper-ink" style={{ fontWeight: 'bold' }}>
             {companyName}
           </PaperText>
-          <View className="max-w-[50%]">
+          <View className="max-w-[50%] shrink">
             {detailLines.map((line, index) => (
               <PaperText key={index} className="text-right text-[8px] leading-[11px] text-paper-secondary">
                 {line}

@@ -1,0 +1,147 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { createMemberDevice, createOwnerDevice, renderApp } from './support/renderApp.js';
+import { pressButton } from './support/userActions.js';
+
+describe('Settings', () => {
+  it('hides Branding and Team from an engineer', async () => {
+    const device = await createMemberDevice(await createOwnerDevice());
+
+    await renderApp(device, { route: 'Settings' });
+
+    expect(await screen.findByRole('button', { name: /^Storage/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^(Branding|Team)/ })).toBeNull();
+  });
+
+  it('applies the dark appearance', async () => {
+    await renderApp(await createOwnerDevice(), { route: 'Settings' });
+
+    await pressButton(/^Appearance/);
+    await pressButton('Dark');
+
+    await waitFor(() => expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#FFFFFF' }));
+  });
+});
+
+describe('Branding', () => {
+  it('shows a typed address in the sample header', async () => {
+    await renderApp(await createOwnerDevice(), { route: 'Branding' });
+
+    fireEvent.changeText(await screen.findByLabelText('Company address'), 'Unit 4, Canal Road');
+
+    expect(
+      await within(screen.getByLabelText('Sample report header')).findByText('Unit 4, Canal Road'),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps the typed text when the disk is full', async () => {
+    const device = await createOwnerDevice();
+    await renderApp(device, { route: 'Branding' });
+    fireEvent.changeText(await screen.findByLabelText('Footer text'), 'Guaranteed for 12 months');
+    device.controls.setDiskFull(true);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/This phone is out of space/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Footer text')).toHaveDisplayValue('Guaranteed for 12 months');
+  });
+
+  it('asks before discarding typed text', async () => {
+    await renderApp(await createOwnerDevice(), { route: 'Branding' });
+    fireEvent.changeText(await screen.findByLabelText('Phone'), '0113 496 0123');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+  });
+
+  it('restores typed text after the app was killed with the image picker open', async () => {
+    const device = await createOwnerDevice();
+    const pickImages = jest
+      .spyOn(device.getPlatform().imagePicker, 'pickImages')
+      .mockReturnValue(new Promise(() => {}));
+    await renderApp(device, { route: 'Branding' });
+    fireEvent.changeText(await screen.findByLabelText('Phone'), '0113 496 0123');
+    await pressButton('Add logo');
+    await waitFor(() => expect(pickImages).toHaveBeenCalled());
+    screen.unmount();
+
+    await device.restart();
+    await renderApp(device, { route: 'Branding' });
+
+    expect(await screen.findByDisplayValue('0113 496 0123')).toBeOnTheScreen();
+  });
+});
+
+describe('Team', () => {
+  it('offers an admin only the roles that an admin may invite', async () => {
+    const device = await createMemberDevice(await createOwnerDevice(), { role: 'admin' });
+
+    await renderApp(device, { route: 'Invite' });
+
+    expect(await screen.findAllByRole('radio', { name: /^(Engineer|Office),/ })).toHaveLength(2);
+    expect(screen.queryByRole('radio', { name: /^(Admin|Owner),/ })).toBeNull();
+  });
+
+  it('says that an invited address is already a member', async () => {
+    const device = await createOwnerDevice();
+    await renderApp(device, { route: 'Invite' });
+
+    fireEvent.changeText(await screen.findByLabelText('E-mail'), device.getSession().state.getState().user.email);
+    await pressButton('Send invite');
+
+    expect(await screen.findByText('That person is already in your team.')).toBeOnTheScreen();
+  });
+});
+
+describe('Uploads', () => {
+  it('saves a photo that has not uploaded under its project title', async () => {
+    const device = await createOwnerDevice();
+    device.controls.setAirplaneMode(true);
+    await device.capturePhoto(await device.createProject({ title: 'Kitchen rewire' }));
+    await renderApp(device, { route: 'Uploads' });
+
+    await pressButton('More actions');
+    await pressButton('Save photos to this phone');
+
+    await screen.findByText('Photos saved');
+    expect(device.controls.savedFiles).toMatchObject([{ fileName: '1 Kitchen rewire.jpg' }]);
+  });
+
+  it('discards a rejected change after confirmation', async () => {
+    const device = await createOwnerDevice();
+    const customerId = await device.createCustomer();
+    await device.syncAll();
+    const colleagueDevice = await createMemberDevice(device);
+    device.controls.setAirplaneMode(true);
+    await device.commit('customer.delete', customerId);
+    await colleagueDevice.createProject({ customerId });
+    await colleagueDevice.syncAll();
+    device.controls.setAirplaneMode(false);
+    await renderApp(device, { route: 'Uploads' });
+
+    await pressButton('J. Sample, Customer deletion not accepted');
+    await pressButton('Discard');
+    await screen.findByRole('heading', { name: 'Discard this change?' });
+    await pressButton('Discard');
+
+    expect(await screen.findByRole('heading', { name: 'Everything is uploaded' })).toBeOnTheScreen();
+  });
+});
+
+describe('Storage', () => {
+  it('frees uploaded files and keeps pending ones', async () => {
+    const device = await createOwnerDevice();
+    const projectId = await device.createProject();
+    await device.capturePhoto(projectId);
+    await device.syncAll();
+    device.controls.setAirplaneMode(true);
+    const pendingPhotoId = await device.capturePhoto(projectId);
+    await renderApp(device, { route: 'Storage' });
+
+    await pressButton('Free up space');
+    await pressButton('Free up');
+
+    await screen.findByText(/KB freed/);
+    expect(await device.getServices().paths.listStoredFiles('photo')).toMatchObject([{ id: pendingPhotoId }]);
+  });
+});

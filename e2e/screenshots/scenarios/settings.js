@@ -1,0 +1,215 @@
+import {
+  createLogoFile,
+  createRejectedFooterEdit,
+  getButton,
+  getTextbox,
+  INVALID_IMAGE_FILE,
+  inviteToSecondCompany,
+  openSettings,
+  openSettingsRow,
+  pressSheetButton,
+  takePhotosOffline,
+} from '../../support/accountSteps.js';
+import { USERS_BY_ROLE } from '../../support/createCompany.js';
+
+const ALL_VARIANTS = ['phone', 'tablet', 'narrow', 'largeText'];
+const BRANDING = {
+  accentColour: '#14508C',
+  address: 'Unit 4, Canal Road, Leeds LS12 2AA',
+  phone: '0113 496 0123',
+  email: 'office@acme.example',
+};
+const MEMBERS = [
+  ...['admin', 'office', 'engineer'].map((role) => ({ ...USERS_BY_ROLE[role], role })),
+  { email: 'kasia.wojciechowska@acme.example', role: 'engineer', status: 'invited' },
+];
+const LONG_COMPANY_NAME = 'Harrogate and District Electrical, Heating and Renewables Contractors Limited';
+
+async function openTeam({ device, page }) {
+  await device.startSignedIn({ members: MEMBERS });
+  await openSettingsRow(page, 'Team');
+  await getButton(page, 'Invite someone').waitFor();
+}
+
+async function openUploadsOffline({ device, page }, photoCount) {
+  await device.startSignedIn({ projects: [{}] });
+  await takePhotosOffline(device, photoCount);
+  await openSettingsRow(page, 'Uploads');
+  await page.getByRole('heading', { name: 'Waiting' }).waitFor();
+}
+
+// Ten real attempts take six hours of backoff.
+function failFirstUpload(page) {
+  return page.evaluate(() => {
+    const { state } = window.preview.services.session.state.getState().workspaceServices.store;
+    const uploadTasks = new Map(state.getState().uploadTasks);
+    const [task] = uploadTasks.values();
+    uploadTasks.set(task.id, { ...task, uploadState: 'failed', uploadAttempts: 10, errorCode: 'storage_unavailable' });
+    state.setState({ uploadTasks });
+  });
+}
+
+export const scenarios = [
+  {
+    name: 'settings-owner',
+    variants: ALL_VARIANTS,
+    async run({ device, page }) {
+      await device.startSignedIn({ members: MEMBERS, projects: [{ photos: [{}] }] });
+      await openSettings(page);
+    },
+  },
+  {
+    name: 'settings-engineer-invited',
+    async run({ backend, device, page }) {
+      await device.startSignedIn({ role: 'engineer', name: LONG_COMPANY_NAME });
+      await inviteToSecondCompany(backend, USERS_BY_ROLE.engineer.email);
+      await openSettings(page);
+      await getButton(page, 'Join Northgate Heating').waitFor();
+    },
+  },
+  {
+    name: 'settings-appearance',
+    async run({ device, page }) {
+      await device.startSignedIn();
+      await openSettingsRow(page, 'Appearance');
+      await getButton(page, 'Dark').waitFor();
+    },
+  },
+  {
+    name: 'settings-sign-out',
+    async run({ device, page }) {
+      await device.startSignedIn({ projects: [{}] });
+      await takePhotosOffline(device, 2);
+      await openSettingsRow(page, 'Sign out');
+      await page.getByText('Not uploaded yet').waitFor();
+    },
+  },
+  {
+    name: 'settings-name',
+    async run({ device, page }) {
+      await device.startSignedIn();
+      await openSettingsRow(page, 'Sam Taylor');
+      await getTextbox(page, 'Your name').waitFor();
+    },
+  },
+  {
+    name: 'settings-delete-account',
+    variants: ['phone', 'tablet'],
+    async run({ device, page }) {
+      await device.startSignedIn();
+      await openSettingsRow(page, 'Delete account');
+      await getButton(page, 'Delete my account').waitFor();
+    },
+  },
+  {
+    name: 'branding-filled',
+    variants: ALL_VARIANTS,
+    async run({ device, page }) {
+      await device.startSignedIn({ branding: BRANDING });
+      await openSettingsRow(page, 'Branding');
+      await device.pickImages(getButton(page, 'Add logo'), [await createLogoFile()]);
+      await getButton(page, 'Change logo').click({ trial: true });
+    },
+  },
+  {
+    name: 'branding-onboarding',
+    async run({ device, page }) {
+      await device.openSignedIn(USERS_BY_ROLE.owner.email);
+      await getTextbox(page, 'Company name').fill('Acme Electrical');
+      await getButton(page, 'Create company').click();
+      await getButton(page, 'Skip').waitFor();
+    },
+  },
+  {
+    name: 'branding-errors',
+    async run({ device, page }) {
+      await device.startSignedIn({ branding: BRANDING, name: LONG_COMPANY_NAME });
+      await openSettingsRow(page, 'Branding');
+      await device.pickImages(getButton(page, 'Add logo'), [INVALID_IMAGE_FILE]);
+      await getTextbox(page, 'E-mail').fill('office@acme');
+      await getButton(page, 'Save').click();
+      await page.getByText('Enter a full address').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'branding-colour-picker',
+    async run({ device, page }) {
+      await device.startSignedIn({ branding: BRANDING });
+      await openSettingsRow(page, 'Branding');
+      await getButton(page, 'Custom colour').click();
+      await getButton(page, 'Use this colour').waitFor();
+    },
+  },
+  { name: 'team-list', variants: ALL_VARIANTS, run: openTeam },
+  {
+    name: 'team-empty-offline',
+    async run({ device, page }) {
+      await device.startSignedIn();
+      await device.setSwitches({ isAirplaneMode: true });
+      await openSettingsRow(page, 'Team');
+      await page.getByText('Changing the team needs signal').waitFor();
+    },
+  },
+  {
+    name: 'team-invite',
+    variants: ['phone', 'tablet'],
+    async run({ device, page }) {
+      await openTeam({ device, page });
+      await getButton(page, 'Invite someone').click();
+      await getTextbox(page, 'E-mail').fill('lee@acme.example');
+    },
+  },
+  {
+    name: 'team-change-role',
+    async run({ device, page }) {
+      await openTeam({ device, page });
+      await getButton(page, /^Tom Okafor/).click();
+      await pressSheetButton(page, 'Change role');
+      await getButton(page, 'Office').waitFor();
+    },
+  },
+  {
+    name: 'uploads-offline',
+    variants: ALL_VARIANTS,
+    async run({ device, page }) {
+      await openUploadsOffline({ device, page }, 3);
+      await failFirstUpload(page);
+      await page.getByText('Failed after 10 tries').waitFor();
+    },
+  },
+  {
+    name: 'uploads-progress',
+    async run({ device, page }) {
+      await openUploadsOffline({ device, page }, 5);
+      device.setFaults({ isLinkSlow: true });
+      await device.setSwitches({ isAirplaneMode: false });
+      await page.getByRole('progressbar').nth(2).waitFor();
+    },
+  },
+  {
+    name: 'uploads-empty',
+    async run({ device, page }) {
+      await device.startSignedIn();
+      await openSettingsRow(page, 'Uploads');
+      await getButton(page, 'Sync now').waitFor();
+    },
+  },
+  {
+    name: 'uploads-rejected-change',
+    async run({ device, page }) {
+      await createRejectedFooterEdit(device, 'Acme Electrical Ltd · All work guaranteed for 12 months');
+      await getButton(page, /not accepted/).click();
+      await getButton(page, 'Discard').waitFor();
+    },
+  },
+  {
+    name: 'storage-usage',
+    variants: ['phone', 'tablet'],
+    async run({ device, page }) {
+      await device.startSignedIn({ projects: [{ photos: [{}, {}, {}, {}, {}, {}] }] });
+      await takePhotosOffline(device, 1);
+      await openSettingsRow(page, 'Storage');
+      await page.getByText('Already on the server').waitFor();
+    },
+  },
+];
