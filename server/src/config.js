@@ -2,6 +2,11 @@ import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
+const addressListSchema = z
+  .string()
+  .transform((list) => list.trim().split(/\s*,\s*/))
+  .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or CIDR ranges')));
+
 const commonSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: z.coerce.number().int().positive().default(10),
@@ -11,7 +16,7 @@ const commonSchema = z.object({
   PUBLIC_URL: httpUrlSchema,
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: addressListSchema.optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(120),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

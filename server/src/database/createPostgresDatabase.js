@@ -6,8 +6,8 @@ import { createRepositories } from '../repositories/createRepositories.js';
 const CONNECTION_TIMEOUT_MS = 20_000;
 // Releases the workspace lock of a replica that became unreachable inside a transaction.
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_STATE_PATTERN = /^(08|53|57)/;
+// SQLSTATE classes: connection exception, insufficient resources, object not in prerequisite state, operator intervention.
+const UNAVAILABLE_STATE_PATTERN = /^(08|53|55|57)/;
 
 const logDebug = debuglog('workmark');
 

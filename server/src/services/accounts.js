@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { getTimestamp } from '../clock.js';
 import { ApiError } from '../errors.js';
 import { getWorkspacePrefix } from '../storage/blobKeys.js';
@@ -20,16 +20,16 @@ export function createAccountService({ database, clock, signInCodes, sessions })
     await signInCodes.consumeCode(email, code);
     const session = await database.runTransaction(async (transaction) => {
       await transaction.users.lockEmail(email);
-      const memberships = await transaction.members.listMemberships(email);
-      const user = (await transaction.users.findByEmail(email)) ?? (await createUser(transaction, email, memberships));
-      const joinedMemberId = await joinFirstWorkspace(transaction, user, memberships);
+      const user = (await transaction.users.findByEmail(email)) ?? (await createUser(transaction, email));
+      const joinedMemberId = await joinFirstWorkspace(transaction, user);
       return { user, joinedMemberId, token: await sessions.createSession(transaction, user.id) };
     });
     return { ...session, ...(await getAccount(session.user)) };
   }
 
   /** Accepts the newest open invite of a user who has no workspace. Returns its member id, or null. */
-  async function joinFirstWorkspace(transaction, user, memberships) {
+  async function joinFirstWorkspace(transaction, user) {
+    const memberships = await transaction.members.listMemberships(user.email);
     const invite = memberships.findLast((membership) => isOpenInvite(membership, clock.now()));
     if (!invite || memberships.some(isActiveMember)) return null;
 
@@ -82,10 +82,15 @@ export function createAccountService({ database, clock, signInCodes, sessions })
   return { getAccount, signIn, updateProfile, deleteAccount };
 }
 
-async function createUser(transaction, email, memberships) {
-  // Companies keep a deleted account's id on its records. Reusing it keeps their authorship if the user rejoins.
-  const previousUserId = memberships.find(isFormerMember)?.userId;
-  const user = { id: previousUserId ?? randomUUID(), email, name: null };
+async function createUser(transaction, email) {
+  const user = { id: deriveUserId(email), email, name: null };
   await transaction.users.saveUser(user);
   return user;
+}
+
+// A name-based UUID (version 8). Records and a device's unsent work are keyed by user id, so an account that is
+// created again, after its deletion or after a restore from an older backup, must get the same one.
+function deriveUserId(email) {
+  const digest = createHash('sha256').update(`workmark-user:${email}`).digest('hex');
+  return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*$/, '$1-$2-8$3-8$4-$5');
 }

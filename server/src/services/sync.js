@@ -1,4 +1,4 @@
-import { applyMutation, LIMITS, MutationRejectedError, parseMutation } from '@workmark/domain';
+import { applyMutation, LIMITS, MutationRejectedError, parseMutation, REJECTION_CODES } from '@workmark/domain';
 import { getTimestamp } from '../clock.js';
 import { ApiError, createNotFoundError } from '../errors.js';
 import { decodeCursor, encodeCursor } from './cursor.js';
@@ -91,7 +91,10 @@ function parseInput(input) {
   try {
     return { id, mutation: parseMutation(input) };
   } catch (error) {
-    return { id, rejection: toRejection(error) };
+    // Measuring a deeply nested snapshot overflows the call stack.
+    const isTooDeep = error instanceof RangeError;
+    const cause = isTooDeep ? new MutationRejectedError(REJECTION_CODES.invalidMutation, 'fields is too deep') : error;
+    return { id, rejection: toRejection(cause) };
   }
 }
 

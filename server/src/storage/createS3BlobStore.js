@@ -1,4 +1,6 @@
 import { mkdir } from 'node:fs/promises';
+import http from 'node:http';
+import https from 'node:https';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Client } from 'minio';
@@ -7,6 +9,9 @@ import pLimit from 'p-limit';
 // The client holds one whole part in memory per upload, so these two values bound its memory use.
 const PART_BYTES = 8 * 1024 * 1024;
 const UPLOAD_CONCURRENCY = 8;
+
+// Long, because the socket is also idle while a download waits for a slow device.
+const SOCKET_IDLE_TIMEOUT_MS = 120_000;
 
 /** A BlobStore on an existing bucket of an S3-compatible service. */
 export async function createS3BlobStore({ bucket, ...connection }) {
@@ -42,13 +47,25 @@ export async function createS3BlobStore({ bucket, ...connection }) {
 
 export function createS3Client({ endpoint, region, accessKey, secretKey }) {
   const { protocol, hostname, port } = new URL(endpoint);
+  const useSSL = protocol === 'https:';
   return new Client({
     endPoint: hostname,
     port: Number(port),
-    useSSL: protocol === 'https:',
+    useSSL,
+    transport: addIdleTimeout(useSSL ? https : http),
     region,
     accessKey,
     secretKey,
     partSize: PART_BYTES,
   });
+}
+
+// The client has no timeout, so stalled connections would use up UPLOAD_CONCURRENCY for good.
+function addIdleTimeout(transport) {
+  return {
+    request(options, handleResponse) {
+      const request = transport.request({ ...options, timeout: SOCKET_IDLE_TIMEOUT_MS }, handleResponse);
+      return request.on('timeout', () => request.destroy(new Error(`S3 was idle for ${SOCKET_IDLE_TIMEOUT_MS} ms`)));
+    },
+  };
 }

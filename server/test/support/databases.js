@@ -26,18 +26,28 @@ export async function runSql(databaseUrl, statement, values) {
 }
 
 export async function createDatabaseIfMissing(databaseUrl) {
-  const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  const name = getDatabaseName(databaseUrl);
   const maintenanceUrl = replaceDatabaseName(databaseUrl, 'postgres');
   const rows = await runSql(maintenanceUrl, 'SELECT 1 FROM pg_database WHERE datname = $1', [name]);
   if (rows.length === 0) await runSql(maintenanceUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)}`);
 }
 
 /** Returns `{ url, drop() }` of a new database without tables. */
-export async function createEmptyDatabase() {
+export function createEmptyDatabase() {
+  return createFromTemplate('template1');
+}
+
+/** Returns `{ url, drop() }` of a copy of a database that has no open connection. */
+export function copyDatabase(databaseUrl) {
+  return createFromTemplate(getDatabaseName(databaseUrl));
+}
+
+async function createFromTemplate(templateName) {
   const name = `workmark_test_${randomUUID().replaceAll('-', '')}`;
   const url = replaceDatabaseName(getDevelopmentDatabaseUrl(), name);
-  await createDatabaseIfMissing(url);
-  return { url, drop: () => runSql(replaceDatabaseName(url, 'postgres'), `DROP DATABASE ${name} WITH (FORCE)`) };
+  const maintenanceUrl = replaceDatabaseName(url, 'postgres');
+  await runSql(maintenanceUrl, `CREATE DATABASE ${name} TEMPLATE ${pg.escapeIdentifier(templateName)}`);
+  return { url, drop: () => runSql(maintenanceUrl, `DROP DATABASE ${name} WITH (FORCE)`) };
 }
 
 /** Returns `{ url, drop() }` of a new, migrated database. */
@@ -52,7 +62,11 @@ export async function createTemporaryDatabase() {
   return database;
 }
 
-function replaceDatabaseName(databaseUrl, name) {
+export function getDatabaseName(databaseUrl) {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+export function replaceDatabaseName(databaseUrl, name) {
   const url = new URL(databaseUrl);
   url.pathname = `/${name}`;
   return url.href;

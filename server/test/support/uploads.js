@@ -3,7 +3,7 @@ import { readdir } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { buildPhotoForm } from './fixtures.js';
 
 export async function encodeForm(form) {
@@ -51,7 +51,7 @@ export function listStagedFiles(server) {
 }
 
 export async function waitForStagedFileCount(server, fileCount) {
-  await expect.poll(() => listStagedFiles(server), { timeout: 20_000 }).toHaveLength(fileCount);
+  await vi.waitFor(async () => expect(await listStagedFiles(server)).toHaveLength(fileCount), { timeout: 20_000 });
 }
 
 /** The names of the workspace's files in the test server's disk store. */
