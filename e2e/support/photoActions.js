@@ -2,6 +2,7 @@
 import { expect } from '@playwright/test';
 
 export const PROJECT_TITLE = 'Kitchen rewire';
+export const TAKE_PICTURE_URL = /camera\.takePicture/;
 
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
@@ -10,6 +11,13 @@ export function getButton(page, name) {
 export async function openCamera(device) {
   await device.openProject(PROJECT_TITLE);
   await getButton(device.page, 'Capture').click();
+}
+
+/** Presses the shutter and fills the disk between the camera's write and the app's save. */
+export async function takePhotoAsDiskFills(device) {
+  const fillDisk = (route) => device.setSwitches({ storage: 'full' }).then(() => route.continue());
+  await device.page.route(TAKE_PICTURE_URL, fillDisk, { times: 1 });
+  await getButton(device.page, 'Take photo').click();
 }
 
 /** `tileName` matches the photo's tile in Project Detail. */

@@ -1,10 +1,11 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createCameraSession } from '../../src/screens/camera/createCameraSession.js';
+import { AppError } from '../../src/services/errors.js';
 
 const PICTURE = { uri: 'file:///cache/shot.jpg', widthPx: 3000, heightPx: 4000 };
 
 function createTestSession(options) {
-  const captures = { saveCapture: vi.fn(async () => 'photo-id'), resumeCaptures: vi.fn(async () => {}) };
+  const captures = { saveCapture: vi.fn(async () => 'photo-id') };
   const clock = { now: vi.fn(() => 1000) };
   const session = createCameraSession({ projectId: 'project-id', captures, clock, ...options });
   const pressShutter = (overrides) =>
@@ -88,6 +89,15 @@ describe('createCameraSession', () => {
     pressShutter();
 
     expect(await session.waitForPendingShots()).toBe(false);
+  });
+
+  it('counts a picture whose file has gone as missed', async () => {
+    const { session, captures, pressShutter } = createTestSession();
+    captures.saveCapture.mockRejectedValue(new AppError('file_missing', 'picture does not exist'));
+
+    await pressShutter();
+
+    expect(session.state.getState().missedCount).toBe(1);
   });
 
   it('pairs only the first shot with the before photo', async () => {

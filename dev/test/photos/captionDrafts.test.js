@@ -1,32 +1,24 @@
 import { LIMITS } from '@workmark/domain';
-import { startTestServer } from '@workmark/server/test/support/startTestServer.js';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createCaptionDrafts } from '../../../app/src/screens/photos/captions/createCaptionDrafts.js';
-import { createOwnerDevice } from '../../src/testing/createTestDevice.js';
+import { setUpDevices } from '../support/setUpDevices.js';
 
 const OVERLONG_TEXT = 'x'.repeat(LIMITS.captionLength + 1);
 
 describe('createCaptionDrafts', () => {
-  let server;
+  const { createOwner } = setUpDevices();
   let device;
   let photoId;
   let drafts;
 
-  beforeAll(async () => {
-    server = await startTestServer();
-  });
-
   beforeEach(async () => {
-    device = await createOwnerDevice(server);
+    device = await createOwner();
     const projectId = await device.createProject();
     photoId = await device.capturePhoto(projectId, { caption: 'Old fuse board' });
     await device.listPhotos(projectId);
     device.controls.setAirplaneMode(true);
     drafts = createCaptionDrafts(device.getServices().store);
   });
-
-  afterEach(() => device.close());
-  afterAll(() => server.close());
 
   const getCaption = () => device.getPhoto(photoId).annotation.caption;
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { layOutFrames } from './support/photoScreens.js';
 import { createOwnerDevice, renderApp } from './support/renderApp.js';
+import { pressButton } from './support/userActions.js';
 
 let device;
 let projectId;
@@ -14,10 +15,6 @@ beforeEach(async () => {
 
 function renderCamera() {
   return renderApp(device, { route: 'Camera', params: { projectId } });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function takePhoto() {

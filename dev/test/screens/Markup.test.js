@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { MARKUP_LIMITS } from '@workmark/domain';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { layOutFrames, listRenderedElements } from './support/photoScreens.js';
 import { createOwnerDevice, renderApp } from './support/renderApp.js';
+import { pressButton } from './support/userActions.js';
 
 const ARROW = {
   type: 'arrow',
@@ -38,10 +39,6 @@ function drawStroke({ isCompleted = true } = {}) {
   sendStrokeEvent('onEnd', { x: 200, y: 150 }, isCompleted);
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 it('renders only the canvas while a finger moves', async () => {
   const { canvas } = await renderEditor([ARROW]);
   sendStrokeEvent('onBegin', { x: 10, y: 10 });
@@ -54,11 +51,11 @@ it('renders only the canvas while a finger moves', async () => {
 
 it('saves a shape with the chosen tool and colour', async () => {
   const { getMarkup } = await renderEditor();
-  fireEvent.press(screen.getByRole('radio', { name: 'Circle' }));
-  fireEvent.press(screen.getByRole('radio', { name: 'White' }));
+  await userEvent.press(screen.getByRole('radio', { name: 'Circle' }));
+  await userEvent.press(screen.getByRole('radio', { name: 'White' }));
 
   drawStroke();
-  pressButton('Save');
+  await pressButton('Save');
 
   await waitFor(() => expect(getMarkup()).toMatchObject([{ type: 'ellipse', colour: '#FFFFFF' }]));
 });
@@ -74,10 +71,10 @@ it('drops a stroke that the system cancels', async () => {
 it('restores an undone shape on Redo', async () => {
   await renderEditor([ARROW]);
   drawStroke();
-  pressButton('Undo');
+  await pressButton('Undo');
   expect(screen.getByText('1 of 20 marks')).toBeOnTheScreen();
 
-  pressButton('Redo');
+  await pressButton('Redo');
 
   expect(screen.getByText('2 of 20 marks')).toBeOnTheScreen();
 });
@@ -85,8 +82,8 @@ it('restores an undone shape on Redo', async () => {
 it('saves cleared markup as null', async () => {
   const { getMarkup } = await renderEditor([ARROW]);
 
-  pressButton('Clear');
-  pressButton('Save');
+  await pressButton('Clear');
+  await pressButton('Save');
 
   await waitFor(() => expect(getMarkup()).toBeNull());
 });
@@ -103,7 +100,7 @@ it('asks before discarding unsaved shapes', async () => {
   await renderEditor();
   drawStroke();
 
-  pressButton('Back');
+  await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });
@@ -112,7 +109,7 @@ it('hides the markup in the viewer on Show original', async () => {
   await renderPhotoRoute('PhotoDetail', [ARROW]);
   const overlay = await screen.findByTestId('markup-overlay', { includeHiddenElements: true });
 
-  pressButton('Show original');
+  await pressButton('Show original');
 
   expect(overlay).not.toBeOnTheScreen();
 });

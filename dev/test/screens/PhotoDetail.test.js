@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { LIMITS } from '@workmark/domain';
 import { createMemberDevice, createOwnerDevice, navigate, renderApp } from './support/renderApp.js';
+import { pressButton } from './support/userActions.js';
 
 let device;
 let params;
@@ -13,10 +14,6 @@ beforeEach(async () => {
 
 function renderPhoto(viewingDevice = device) {
   return renderApp(viewingDevice, { route: 'PhotoDetail', params });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function typeCaption(text) {

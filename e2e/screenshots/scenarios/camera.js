@@ -1,6 +1,13 @@
 import { expect } from '@playwright/test';
 import { getScenePath } from '../../../dev/src/scenes/renderScenes.js';
-import { getButton, openCamera, openPhoto, pinchOut, PROJECT_TITLE } from '../../support/photoActions.js';
+import {
+  getButton,
+  openCamera,
+  openPhoto,
+  pinchOut,
+  PROJECT_TITLE,
+  takePhotoAsDiskFills,
+} from '../../support/photoActions.js';
 
 async function startInCamera(device, switches = {}) {
   await device.startSignedIn({ projects: [{ title: PROJECT_TITLE, reference: 'P-0042' }] });
@@ -92,8 +99,8 @@ export const scenarios = [
     name: 'camera-save-failed',
     variants: ['phone', 'narrow'],
     async run({ device, page }) {
-      await startInCamera(device, { storage: 'full' });
-      await getButton(page, 'Take photo').click();
+      await startInCamera(device);
+      await takePhotoAsDiskFills(device);
       await page.getByText('1 photo not saved yet').waitFor();
     },
   },

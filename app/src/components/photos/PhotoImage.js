@@ -41,7 +41,11 @@ export default function PhotoImage({
 }) {
   const { uri, status, reload } = usePhotoUri(photo, size);
   return (
-    <View className="items-center justify-center overflow-hidden bg-fill" style={style}>
+    <View
+      aria-busy={status === 'loading'}
+      className="items-center justify-center overflow-hidden bg-fill"
+      style={style}
+    >
       {status === 'ready' ? (
         <>
           <Image

@@ -36,10 +36,11 @@ export const camera = {
   },
   missedTitle_one: 'That photo wasn’t taken',
   missedTitle_other: '{{count}} photos weren’t taken',
-  missedMessage: 'The camera didn’t respond. Press the shutter again.',
+  missedMessage: 'No picture came through. Press the shutter again.',
   unsavedTitle_one: '{{count}} photo not saved yet',
   unsavedTitle_other: '{{count}} photos not saved yet',
   unsavedMessage: 'Make sure this phone has some free space, then try again.',
+  retryFailed: 'Still not saved. Free up more space and try again.',
   leaveMessage:
     'Workmark will try again the next time it opens, but a full phone can clear unsaved photos. Free up some space and try again before you leave site.',
   leave: 'Close camera',

@@ -17,7 +17,6 @@ import CaptionSheet from './CaptionSheet.js';
 import FailureNotices from './notices/FailureNotices.js';
 import LocationNotice from './notices/LocationNotice.js';
 import PairNotice from './notices/PairNotice.js';
-import StorageNotice from './notices/StorageNotice.js';
 import ShotStrip from './ShotStrip.js';
 import StageSelector from './StageSelector.js';
 import { useCameraSession } from './useCameraSession.js';
@@ -90,7 +89,6 @@ export default function CaptureView({ projectId, beforePhotoId, photos }) {
             <OverlayLabel icon="briefcase" label={joinDetails([project.reference, project.title])} />
           )}
           <LocationNotice {...captureLocation} />
-          <StorageNotice shotCount={shots.length} />
           {pairedShot && <PairNotice afterPhoto={pairedShot} onUnpaired={session.pairNextShot} />}
           <FailureNotices session={session} />
         </View>

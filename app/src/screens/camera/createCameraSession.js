@@ -2,6 +2,7 @@
 // does not delay the next one.
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { getErrorCode } from '../../services/errors.js';
 
 /**
  * @param {object} options
@@ -44,23 +45,25 @@ export function createCameraSession({ projectId, beforePhotoId = null, captures,
     try {
       picture = await runExclusive(takePicture);
     } catch {
-      state.setState(({ missedCount, nextBeforePhotoId }) => ({
-        missedCount: missedCount + 1,
-        nextBeforePhotoId: request.annotation.beforePhotoId ?? nextBeforePhotoId,
-      }));
+      recordMissedShot(request);
       return false;
     }
-    return recordSaveResult(captures.saveCapture({ ...request, picture }));
-  }
-
-  async function recordSaveResult(savePromise) {
     try {
-      await savePromise;
+      await captures.saveCapture({ ...request, picture });
       return true;
     } catch (saveError) {
-      state.setState({ saveError });
+      // Every other failure leaves the picture with the capture service for a retry.
+      if (getErrorCode(saveError) === 'file_missing') recordMissedShot(request);
+      else state.setState({ saveError });
       return false;
     }
+  }
+
+  function recordMissedShot({ annotation }) {
+    state.setState(({ missedCount, nextBeforePhotoId }) => ({
+      missedCount: missedCount + 1,
+      nextBeforePhotoId: annotation.beforePhotoId ?? nextBeforePhotoId,
+    }));
   }
 
   /** Resolves when the shots queued so far have settled, to whether all of them were saved. */
@@ -69,9 +72,10 @@ export function createCameraSession({ projectId, beforePhotoId = null, captures,
     return results.every(Boolean);
   }
 
-  function retryUnsavedShots() {
-    state.setState({ saveError: null });
-    return recordSaveResult(captures.resumeCaptures());
+  /** Resolves to whether no unsaved shot remains. */
+  async function retryUnsavedShots() {
+    await captures.resumeCaptures();
+    return captures.state.getState().unsavedCount === 0;
   }
 
   function pairNextShot() {
