@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { getScenePath } from '../dev/src/scenes/renderScenes.js';
 import { buildCapture } from '../domain/test/factories.js';
 import { getButton, INVALID_IMAGE_FILE, pressSheetButton, startSync } from './support/accountSteps.js';
 import { USERS_BY_ROLE } from './support/createCompany.js';
 import { expect, test } from './support/fixtures.js';
-import { importFiles, LONG_PRESS, selectPhotos } from './support/projectSteps.js';
+import { createPhotoFile, importFiles, LONG_PRESS, selectPhotos } from './support/projectSteps.js';
 
 const PROJECT = { title: 'Kitchen rewire', photos: [{ stage: 'before' }, { stage: 'before' }, { stage: 'defect' }] };
 
@@ -46,27 +44,23 @@ test('shows a move in both projects on a second device', async ({ device, page, 
 });
 
 test('uploads an imported JPEG byte for byte', async ({ device, page }) => {
-  const imagePath = await getScenePath('sink-trap-before');
+  const photoFile = await createPhotoFile();
   const { owner } = await device.startSignedIn({ projects: [{ title: PROJECT.title }] });
   await device.openProject(PROJECT.title);
 
-  await importFiles(device, [imagePath]);
+  await importFiles(device, [photoFile]);
 
   await expect(getButton(page, 'Unassigned photo 1, imported')).toBeVisible();
   const [photo] = await owner.listRecords('photo');
   const uploadedBytes = await owner.downloadFile(`/photos/${photo.id}/file`);
-  expect(uploadedBytes.equals(await readFile(imagePath))).toBe(true);
+  expect(uploadedBytes.equals(photoFile.buffer)).toBe(true);
 });
 
 test('names a file that is no image and imports the other', async ({ device, page }) => {
-  const buffer = await readFile(await getScenePath('sink-trap-before'));
   await device.startSignedIn({ projects: [{ title: PROJECT.title }] });
   await device.openProject(PROJECT.title);
 
-  await importFiles(device, [
-    { ...INVALID_IMAGE_FILE, name: 'letter.png' },
-    { name: 'leak.jpg', mimeType: 'image/jpeg', buffer },
-  ]);
+  await importFiles(device, [{ ...INVALID_IMAGE_FILE, name: 'letter.png' }, await createPhotoFile()]);
 
   await expect(page.getByRole('dialog')).toContainText(/1 photo imported.*letter\.png.*It isn’t a picture we can read/);
   await pressSheetButton(page, 'Done');

@@ -1,6 +1,8 @@
 // Steps shared by the tests and screenshots of projects and customers.
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import { getScenePath } from '../../dev/src/scenes/renderScenes.js';
 import { getButton, getTextbox, pressSheetButton } from './accountSteps.js';
 
 export const LONG_PRESS = { delay: 800 };
@@ -27,6 +29,10 @@ export async function chooseProjectAction(page, name) {
 export async function selectPhotos(page, tileNames) {
   await getButton(page, 'Select').click();
   for (const name of tileNames) await page.getByRole('checkbox', { name }).click();
+}
+
+export async function createPhotoFile() {
+  return { name: 'leak.jpg', mimeType: 'image/jpeg', buffer: await readFile(await getScenePath('sink-trap-before')) };
 }
 
 export async function importFiles(device, files) {

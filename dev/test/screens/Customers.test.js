@@ -22,7 +22,7 @@ it('filters the list by a name typed without its accent', async () => {
   await device.createCustomer({ name: 'Oakfield House' });
   await renderApp(device, { route: 'Customers' });
 
-  await fillFields({ 'Search name, phone or address': 'ZOE H' });
+  await fillFields({ 'Search customers': 'ZOE H' });
 
   expect(await findButton(/^Zoë Hart, /)).toBeOnTheScreen();
   expect(screen.queryByText('Oakfield House')).not.toBeOnTheScreen();
@@ -96,7 +96,7 @@ describe('Site Form', () => {
   it('adds a site with its postcode in capitals', async () => {
     await renderCustomer();
     await pressButton('Add site');
-    await fillFields({ Address: '2 Grove Road', Town: 'Ilkley', Postcode: ' ls29 9pf' });
+    await fillFields({ 'Site address': '2 Grove Road', Town: 'Ilkley', Postcode: ' ls29 9pf' });
 
     await pressButton('Save');
 

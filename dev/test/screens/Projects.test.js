@@ -97,10 +97,22 @@ describe('a reference that a sync replaced', () => {
 });
 
 describe('Project Form', () => {
+  async function createCustomerWithSite() {
+    const customerId = await device.createCustomer({ name: 'J. Sample' });
+    const siteId = device.getPlatform().crypto.createUuid();
+    await device.commit('site.create', siteId, { customerId, line1: '14 Mill Lane', town: 'Harrogate' });
+    return { customerId, siteId };
+  }
+
   it('commits the customer, the site and the project as one storage batch', async () => {
     device.controls.setAirplaneMode(true);
     await renderApp(device, { route: 'ProjectForm' });
-    await fillFields({ 'Job title': 'Loft lights', Customer: 'Oakfield', Address: '2 Grove Road', Town: 'Ilkley' });
+    await fillFields({
+      'Job title': 'Loft lights',
+      Customer: 'Oakfield',
+      'Site address': '2 Grove Road',
+      Town: 'Ilkley',
+    });
     device.controls.resetStorageCounters();
 
     await pressButton('Create project');
@@ -129,11 +141,28 @@ describe('Project Form', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it('opens the new project beside the list on a tablet', async () => {
+    await device.createProject();
+    await renderApp(device, { route: 'ProjectForm', isTablet: true });
+    await fillFields({ 'Job title': 'Loft lights', Customer: 'Oakfield' });
+
+    await pressButton('Create project');
+
+    expect(await screen.findByRole('heading', { name: 'Loft lights' })).toBeOnTheScreen();
+    expect(await findButton(/^Loft lights, /)).toBeSelected();
+  });
+
+  it('offers the sites of a customer whose name is typed in full', async () => {
+    await createCustomerWithSite();
+    await renderApp(device, { route: 'ProjectForm' });
+
+    await fillFields({ Customer: 'j sample' });
+
+    expect(await screen.findByRole('radio', { name: '14 Mill Lane, Harrogate' })).toBeOnTheScreen();
+  });
+
   it('clears the site when the customer of a project changes', async () => {
-    const customerId = await device.createCustomer();
-    const siteId = device.getPlatform().crypto.createUuid();
-    await device.commit('site.create', siteId, { customerId, line1: '14 Mill Lane', town: 'Harrogate' });
-    const projectId = await device.createProject({ customerId, siteId });
+    const projectId = await device.createProject(await createCustomerWithSite());
     const otherCustomerId = await device.createCustomer({ name: 'Oakfield' });
     await renderApp(device, { route: 'ProjectForm', params: { projectId } });
 

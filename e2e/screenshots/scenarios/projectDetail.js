@@ -1,13 +1,6 @@
-import {
-  createLogoFile,
-  getButton,
-  getTextbox,
-  INVALID_IMAGE_FILE,
-  pressSheetButton,
-  startSync,
-} from '../../support/accountSteps.js';
+import { getButton, getTextbox, INVALID_IMAGE_FILE, pressSheetButton, startSync } from '../../support/accountSteps.js';
 import { expect } from '../../support/fixtures.js';
-import { chooseProjectAction, importFiles, selectPhotos } from '../../support/projectSteps.js';
+import { chooseProjectAction, createPhotoFile, importFiles, selectPhotos } from '../../support/projectSteps.js';
 import { addReport, ALL_VARIANTS, KITCHEN_PROJECT, LETTINGS_PROJECTS, LONG_TEXT_PROJECT } from '../projectSeeds.js';
 
 async function openProject(device, { project = KITCHEN_PROJECT, otherProjects = [], role } = {}) {
@@ -23,6 +16,17 @@ async function openSelectionSheet(device, actionName, options) {
   await expect(device.page.getByRole('dialog')).toBeVisible();
 }
 
+/** @param {'pending'|'rejected'} loadState The state of every read of the project's photo records. */
+async function openUnloadedProject(device, loadState) {
+  const { projects } = await device.startSignedIn({ projects: [{}] });
+  await device.page.evaluate((state) => {
+    const { store } = window.preview.services.session.state.getState().workspaceServices;
+    store.loadProjectPhotos = () =>
+      state === 'pending' ? new Promise(() => {}) : Promise.reject(new Error('SQLITE_IOERR'));
+  }, loadState);
+  await device.openProject(projects[0].title);
+}
+
 export const scenarios = [
   {
     name: 'project-detail-photos',
@@ -33,6 +37,8 @@ export const scenarios = [
     name: 'project-detail-empty',
     run: ({ device }) => openProject(device, { project: {} }),
   },
+  { name: 'project-detail-loading', run: ({ device }) => openUnloadedProject(device, 'pending') },
+  { name: 'project-detail-error', run: ({ device }) => openUnloadedProject(device, 'rejected') },
   {
     name: 'project-detail-long-text',
     variants: ['phone', 'narrow'],
@@ -96,7 +102,7 @@ export const scenarios = [
       // Only the first two files are hashed, so the import stays on the third.
       await page.route(/hashFile/, () => {});
       await page.route(/hashFile/, (route) => route.continue(), { times: 2 });
-      await importFiles(device, Array(5).fill(await createLogoFile()));
+      await importFiles(device, Array(5).fill(await createPhotoFile()));
       await expect(page.getByText('2 of 5')).toBeVisible();
     },
   },
@@ -104,7 +110,7 @@ export const scenarios = [
     name: 'project-detail-import-failures',
     async run({ device, page }) {
       await openProject(device, { project: {} });
-      await importFiles(device, [await createLogoFile(), { ...INVALID_IMAGE_FILE, name: 'IMG_2041.png' }]);
+      await importFiles(device, [await createPhotoFile(), { ...INVALID_IMAGE_FILE, name: 'IMG_2041.png' }]);
       await expect(page.getByText('IMG_2041.png')).toBeVisible();
     },
   },

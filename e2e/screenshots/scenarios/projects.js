@@ -126,7 +126,7 @@ export const scenarios = [
     async run({ device, page }) {
       await device.startSignedIn();
       await openProjectForm(page);
-      await fillFields(page, { Customer: 'J. Sample', Address: '14 Mill Lane' });
+      await fillFields(page, { Customer: 'J. Sample', 'Site address': '14 Mill Lane' });
       await getButton(page, 'Create project').click();
       await expect(page.getByRole('alert')).toHaveCount(2);
     },

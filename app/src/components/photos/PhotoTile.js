@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useUploadState } from '../../hooks/useUploadState.js';
+import AppText from '../AppText.js';
 import Badge from '../Badge.js';
 import Icon from '../Icon.js';
 import PhotoImage from './PhotoImage.js';
@@ -12,6 +13,18 @@ function StatusIcon({ name }) {
   return (
     <View className="h-[26px] w-[26px] items-center justify-center rounded-full bg-scrim">
       <Icon name={name} size={15} tone="white" />
+    </View>
+  );
+}
+
+function WaitingPlaceholder() {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-1 items-center justify-center gap-0.5 px-1.5">
+      <Icon name="time-outline" size={22} tone="muted" />
+      <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.15} className="text-center">
+        {t('projects.grid.waiting')}
+      </AppText>
     </View>
   );
 }
@@ -54,7 +67,7 @@ function PhotoTile({ photo, label, isSelected, onPress, onLongPress }) {
       onLongPress={onLongPress && (() => onLongPress(photo))}
       className="aspect-square w-full overflow-hidden rounded-thumbnail bg-fill active:opacity-70"
     >
-      <PhotoImage photo={photo} />
+      {uploadState === 'waiting' ? <WaitingPlaceholder /> : <PhotoImage photo={photo} />}
       <View className="absolute right-[5px] top-[5px]">
         {uploadState in UPLOAD_ICONS && <StatusIcon name={UPLOAD_ICONS[uploadState]} />}
         {uploadState === 'failed' && <Badge tone="danger" icon="alert-circle" label={t('projects.grid.failed')} />}

@@ -9,6 +9,7 @@ export default function DeletedRecordState({ title, onClose }) {
       icon="trash-outline"
       tone="neutral"
       title={title}
+      message={t('projects.deletedMessage')}
       action={{ label: t('common.close'), onPress: onClose }}
     />
   );

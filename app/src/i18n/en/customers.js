@@ -1,7 +1,8 @@
 export const customers = {
   title: 'Customers',
   newCustomer: 'New customer',
-  searchPlaceholder: 'Search name, phone or address',
+  searchLabel: 'Search customers',
+  searchPlaceholder: 'Name, phone or address',
   emptyTitle: 'No customers yet',
   emptyMessage: 'Add one here or as you create a project. Their sites, jobs and reports are kept together.',
   emptyPane: 'A customer’s sites, projects and reports will show here.',
@@ -44,7 +45,7 @@ export const customers = {
     add: 'Add site',
     newTitle: 'New site',
     editTitle: 'Edit site',
-    line1: 'Address',
+    line1: 'Site address',
     line1Placeholder: 'Number and street',
     line2: 'Flat, unit or area',
     town: 'Town',

@@ -1,7 +1,8 @@
 export const projects = {
   title: 'Projects',
   newProject: 'New project',
-  searchPlaceholder: 'Search job, reference or customer',
+  searchLabel: 'Search projects',
+  searchPlaceholder: 'Job, reference or customer',
   emptyTitle: 'No projects yet – create your first job.',
   emptyMessage: 'Every photo you take is filed under its job, with the time and place.',
   emptyPane: 'A project’s photos and reports will show here.',
@@ -19,6 +20,7 @@ export const projects = {
   otherMatches_one: '{{count}} match under {{filter}}',
   otherMatches_other: '{{count}} matches under {{filter}}',
   toUpload: '{{count}} to upload',
+  deletedMessage: 'It’s no longer in your company’s records.',
   acknowledge: 'Got it',
   openCamera: 'Open the camera',
   referenceChanged: {
@@ -26,9 +28,9 @@ export const projects = {
     message: 'Another job took that reference before “{{title}}” synced. Searching for either one finds it.',
   },
   firstSync: {
-    title: 'Getting your company’s work',
+    title: 'Loading your work',
     progress: '{{receivedCount}} of {{totalCount}} items',
-    failedTitle: 'Can’t get your company’s work yet',
+    failedTitle: 'Your work hasn’t loaded',
     failedMessage: 'It will load as soon as we can reach the server. You can still add new work now.',
   },
   sync: {
@@ -110,6 +112,7 @@ export const projects = {
       waiting: 'still on a colleague’s phone',
     },
     failed: 'Failed',
+    waiting: 'Waiting for upload',
     selectAll: 'Select all',
     deselectAll: 'Deselect all',
     selectStage: 'Select all {{stage}} photos',

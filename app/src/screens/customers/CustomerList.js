@@ -37,6 +37,7 @@ export default function CustomerList({ customerIndex, selectedId, onOpenCustomer
       <SearchField
         value={query}
         onChangeText={setQuery}
+        accessibilityLabel={t('customers.searchLabel')}
         placeholder={t('customers.searchPlaceholder')}
         className="mx-gutter mb-2"
       />

@@ -65,6 +65,7 @@ export default function ProjectFormScreen({ navigation, route }) {
         control={control}
         name="jobDetails"
         label={t('projects.form.jobDetails')}
+        placeholder={t('customers.form.optional')}
         hint={t('projects.form.jobDetailsHint')}
         characterLimit={LIMITS.longTextLength}
         multiline
@@ -73,6 +74,7 @@ export default function ProjectFormScreen({ navigation, route }) {
         control={control}
         name="notes"
         label={t('projects.form.notes')}
+        placeholder={t('customers.form.optional')}
         hint={t('projects.form.notesHint')}
         characterLimit={LIMITS.longTextLength}
         multiline

@@ -5,6 +5,8 @@ import { useRecords } from '../../../hooks/useRecords.js';
 import { formatAddress } from '../../../utils/format.js';
 import StatusBadge from '../StatusBadge.js';
 
+const MAX_HEADLINE_LENGTH = 45;
+
 function SummaryLine({ icon, text }) {
   return (
     <View className="flex-row gap-1.5">
@@ -23,11 +25,15 @@ export default function ProjectSummary({ project }) {
   const site = useRecords((state) => state.sites.get(project.siteId));
   return (
     <View className="gap-1 px-gutter pb-2">
-      <View className="mb-1 flex-row items-start gap-3">
-        <AppText role="heading" variant="headline" className="flex-1">
+      <View className="mb-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
+        <AppText
+          role="heading"
+          variant={project.title.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+          className="max-w-full"
+        >
           {project.title}
         </AppText>
-        <StatusBadge status={project.status} className="mt-1" />
+        <StatusBadge status={project.status} />
       </View>
       {customer && <SummaryLine icon="person-outline" text={customer.name} />}
       {site && <SummaryLine icon="location-outline" text={formatAddress(site)} />}

@@ -11,6 +11,7 @@ import { useRecords } from '../../../hooks/useRecords.js';
 import { formatAddress } from '../../../utils/format.js';
 import { listCustomerRecords } from '../../../utils/searchIndexes.js';
 import AddressFields from '../../customers/AddressFields.js';
+import { findCustomerByName } from './projectForm.js';
 
 const COLLAPSED_SITE_COUNT = 4;
 
@@ -31,14 +32,23 @@ function SiteOption({ label, isSelected, onPress }) {
   );
 }
 
-/** The chosen customer's known sites, and the fields of a new address while none of them is selected. */
+/** The chosen or named customer's known sites, and the fields of a new address while none of them is selected. */
 export default function SiteField({ form }) {
   const { t } = useTranslation();
-  const [customerId, siteId] = useWatch({ control: form.control, name: ['customerId', 'siteId'] });
-  const sites = useRecords((state) => listCustomerRecords(state.sites, customerId));
+  const [customerId, customerName, siteId] = useWatch({
+    control: form.control,
+    name: ['customerId', 'customerName', 'siteId'],
+  });
+  const sites = useRecords((state) =>
+    listCustomerRecords(state.sites, customerId ?? findCustomerByName(state.customers, customerName)?.id),
+  );
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleSites = sites.filter((site, index) => isExpanded || index < COLLAPSED_SITE_COUNT || site.id === siteId);
-  const selectSite = (id) => form.setValue('siteId', id, { shouldDirty: true });
+
+  function selectSite(site) {
+    form.setValue('siteId', site?.id ?? null, { shouldDirty: true });
+    if (site) form.setValue('customerId', site.customerId);
+  }
 
   return (
     <>
@@ -51,7 +61,7 @@ export default function SiteField({ form }) {
                 key={site.id}
                 label={formatAddress(site)}
                 isSelected={site.id === siteId}
-                onPress={() => selectSite(site.id)}
+                onPress={() => selectSite(site)}
               />
             ))}
             <SiteOption label={t('projects.form.newAddress')} isSelected={!siteId} onPress={() => selectSite(null)} />

@@ -5,16 +5,20 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Badge from '../../../components/Badge.js';
 import Card from '../../../components/Card.js';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { usePlatform } from '../../../hooks/usePlatform.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import ProjectCover from './ProjectCover.js';
 import StageBar from './StageBar.js';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 /** A press calls `onOpen(projectId)`. A long press opens the project's camera. */
 function ProjectCard({ project, subtitle, uploadCount, isSelected, onOpen }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = usePlatform();
+  const coverSize = useLayout().width < NARROW_WINDOW_WIDTH ? 68 : 88;
   const summary = useRecords((state) => state.summaries.get(project.id));
   const photoCountText = t('common.photoCount', { count: summary?.photoCount ?? 0 });
   const uploadText = uploadCount ? t('projects.toUpload', { count: uploadCount }) : null;
@@ -39,10 +43,10 @@ function ProjectCard({ project, subtitle, uploadCount, isSelected, onOpen }) {
       onLongPress={openCamera}
       className="my-1.5 flex-row items-center gap-3 p-3"
     >
-      <ProjectCover projectId={project.id} size={88} />
+      <ProjectCover projectId={project.id} size={coverSize} />
       <View className="flex-1 gap-px">
-        <View className="min-h-[22px] flex-row items-center justify-between gap-2">
-          <AppText variant="caption" tone="muted" numberOfLines={1} className="shrink tracking-[0.8px]">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText variant="caption" tone="muted" numberOfLines={1} className="shrink py-[3px] tracking-[0.8px]">
             {project.reference}
           </AppText>
           {uploadText && <Badge tone="warning" icon="cloud-upload-outline" label={uploadText} />}

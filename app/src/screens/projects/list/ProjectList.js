@@ -39,6 +39,7 @@ export default function ProjectList({ projectIndex, selectedId, onOpenProject })
       <SearchField
         value={query}
         onChangeText={setQuery}
+        accessibilityLabel={t('projects.searchLabel')}
         placeholder={t('projects.searchPlaceholder')}
         className="mx-gutter"
       />

@@ -28,7 +28,12 @@ export default function ProjectPicker({ excludedProjectId, onSelect }) {
   }
   return (
     <View className="h-[460px] shrink gap-3 px-gutter">
-      <SearchField value={query} onChangeText={setQuery} placeholder={t('projects.searchPlaceholder')} />
+      <SearchField
+        value={query}
+        onChangeText={setQuery}
+        accessibilityLabel={t('projects.searchLabel')}
+        placeholder={t('projects.searchPlaceholder')}
+      />
       <FlashList
         data={searchEntries(entries, query)}
         keyExtractor={({ project }) => project.id}
