@@ -10,7 +10,12 @@ const CHARACTER_WIDTHS_EM = [
   [/[ .,:;'!()fijlrt-]/, 0.36],
   [/[MWmw@%]/, 1.02],
   [/[a-z0-9]/, 0.58],
-  [/[!-~\p{Lowercase_Letter}\u0590-\u06FF]/u, 0.88],
+  [/\p{Nonspacing_Mark}/u, 0.1],
+  // Hebrew and Arabic.
+  [/[\u0590-\u06FF]/, 0.7],
+  // The rest of ASCII, other lower case, the northern Indic scripts, Thai and Lao.
+  [/[!-~\p{Lowercase_Letter}\u0904-\u0AF9\u0E01-\u0EDF]/u, 0.88],
+  // Other European capitals, punctuation, Chinese, Japanese and Korean.
   [/[\u0080-\u058F\u2010-\u2027\u3000-\uD7FF\uFF00-\uFFEF]/, 1.05],
   // Long dashes, Arabic word ligatures and cuneiform.
   [/[\u2E3A\u2E3B\uFDF0-\uFDFD\u{12000}-\u{1247F}]/u, 8],

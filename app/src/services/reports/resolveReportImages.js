@@ -15,7 +15,7 @@ const FALLBACK_SIZES = { large: 'small', small: 'large' };
 
 /**
  * @param {'auto'|'large'|'small'} quality 'auto' means large while the PDF stays under EMAIL_LIMIT_BYTES.
- * @returns `{ size, logoUri, urisByPhotoId, unavailablePhotoIds, estimatedPdfBytes }`
+ * @returns `{ logoUri, urisByPhotoId, unavailablePhotoIds, estimatedPdfBytes }`
  */
 export async function resolveReportImages(
   { files, photoFiles },
@@ -23,6 +23,8 @@ export async function resolveReportImages(
 ) {
   const logoBytes = logoUri ? await files.getByteCount(logoUri) : 0;
   let isServerReachable = canDownload;
+  // Shared by both passes of 'auto', so that the progress never runs backwards.
+  let completedCount = 0;
 
   async function findUri(photo, size) {
     try {
@@ -53,12 +55,10 @@ export async function resolveReportImages(
       } else {
         unavailablePhotoIds.push(photo.id);
       }
-      const completedCount = urisByPhotoId.size + unavailablePhotoIds.length;
+      completedCount = Math.max(completedCount, urisByPhotoId.size + unavailablePhotoIds.length);
       onProgress?.({ step: 'preparing', completedCount, totalCount: photos.length });
     });
-    return estimatedPdfBytes > maxBytes
-      ? null
-      : { size, logoUri, urisByPhotoId, unavailablePhotoIds, estimatedPdfBytes };
+    return estimatedPdfBytes > maxBytes ? null : { logoUri, urisByPhotoId, unavailablePhotoIds, estimatedPdfBytes };
   }
 
   if (quality !== 'auto') return resolveSize(quality, Infinity);

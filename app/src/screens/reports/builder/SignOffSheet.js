@@ -56,7 +56,10 @@ export default function SignOffSheet({ isVisible, onSign, onClose }) {
             hasError={errorMessage !== null}
             onAddStroke={(stroke) => setStrokes((current) => [...current, stroke])}
           />
-          <FieldError message={errorMessage} />
+          {/* The line is reserved, so that the pad does not move between two strokes when the error clears. */}
+          <View className="-mb-2 min-h-[18px]">
+            <FieldError message={errorMessage} />
+          </View>
         </View>
       </View>
     </Sheet>

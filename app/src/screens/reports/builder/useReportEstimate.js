@@ -31,6 +31,6 @@ export function useReportEstimate({ projectId, photos, options, isEnabled }) {
     status: 'ready',
     pageCount: reports.countPages({ projectId, photos, options, images }),
     byteCount: images.estimatedPdfBytes,
-    unavailableCount: images.unavailablePhotoIds.length,
+    unavailableCount: photos.filter(({ id }) => images.unavailablePhotoIds.includes(id)).length,
   };
 }
