@@ -4,8 +4,7 @@ import { createApp } from './createApp.js';
 import { createPostgresDatabase } from './database/createPostgresDatabase.js';
 import { migrateDatabase } from './database/migrateDatabase.js';
 import { createSmtpMailer } from './mail/createSmtpMailer.js';
-import { createDiskBlobStore } from './storage/createDiskBlobStore.js';
-import { createS3BlobStore } from './storage/createS3BlobStore.js';
+import { createBlobStore } from './storage/createBlobStore.js';
 
 // Below the 30 s that most supervisors wait before SIGKILL. Devices repeat an upload that this interrupts.
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -15,7 +14,6 @@ const config = loadConfigOrExit();
 const migrationNames = await migrateDatabase(config.database.url);
 
 const database = createPostgresDatabase(config.database);
-const createBlobStore = config.storage.type === 's3' ? createS3BlobStore : createDiskBlobStore;
 const blobStore = await createBlobStore(config.storage);
 const app = await createApp({ config, database, blobStore, mailer: createSmtpMailer(config.mail), clock: systemClock });
 

@@ -4,7 +4,14 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { encodeCursor } from '../src/services/cursor.js';
 import { writeAsMember } from '../src/services/lockWorkspace.js';
 import { runSql } from './support/databases.js';
-import { buildCustomerMutation, commitMutation, createCustomer, createPendingReport } from './support/fixtures.js';
+import {
+  buildCustomerMutation,
+  commitMutation,
+  createCustomer,
+  createPendingPhoto,
+  createPendingReport,
+  uploadPhoto,
+} from './support/fixtures.js';
 import { buildErrorResponse, interleaveAfterCall, runConcurrently } from './support/helpers.js';
 import { createOwner } from './support/testClient.js';
 import { useTestServer } from './support/useTestServer.js';
@@ -127,6 +134,24 @@ describe('GET /sync during writes', () => {
     const pageAfterWrites = await owner.pullPage(pageDuringWrites.cursor);
 
     expect(listRecordIds(pageDuringWrites, pageAfterWrites)).toEqual([slowCustomer.id, fastCustomerId]);
+  });
+
+  it('returns both an edit and the file of an upload that waited for that edit to commit', async () => {
+    const photo = await createPendingPhoto(owner);
+    const { cursor } = await owner.pullPage();
+
+    const { upload } = await writeAsMember(server.database, owner.member, async ({ records, saveRecord }) => {
+      const record = await records.getRecord('photo', photo.id);
+      const pendingUpload = uploadPhoto(owner, photo);
+      await waitForBlockedWriter();
+      await saveRecord('photo', { ...record, annotation: { ...record.annotation, stage: 'after' } });
+      return { upload: pendingUpload };
+    });
+    await upload;
+
+    expect((await owner.pullPage(cursor)).changes).toMatchObject([
+      { record: { annotation: { stage: 'after' }, remoteFile: { byteCount: photo.bytes.length } } },
+    ]);
   });
 
   it('returns a write that commits between the queries of one pull exactly once', async () => {

@@ -70,6 +70,14 @@ export function createWorkspaceRepositories(tables) {
       listRecords(workspaceId, 'photo').some(
         ({ annotation }) => annotation.projectId === projectId && !annotation.deletedAt,
       ),
+    attachRemoteFile(workspaceId, photoId, remoteFile) {
+      const photo = findRecord(workspaceId, 'photo', photoId);
+      if (!photo || photo.remoteFile) return;
+      const revision = findLatestRevision(workspaceId) + 1;
+      const record = { ...photo, remoteFile: { ...remoteFile, purgedAt: null } };
+      workspaces.setLatestRevision(workspaceId, revision);
+      records.saveChange(workspaceId, { type: 'photo', record, revision });
+    },
     listPurgeCandidates: (deletedUntil) =>
       listRows(({ type, record }) => type === 'photo' && record.remoteFile && !record.remoteFile.purgedAt)
         .filter(({ record }) => record.annotation.deletedAt && record.annotation.deletedAt <= deletedUntil)

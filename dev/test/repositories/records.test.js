@@ -131,6 +131,25 @@ describeEachDatabase((database) => {
     });
   });
 
+  describe('attachRemoteFile', () => {
+    it("sets the file and gives the photo the workspace's next revision", async () => {
+      await saveRecord('photo', { ...records.photo, remoteFile: null });
+      await database.workspaces.setLatestRevision(workspaceId, 100);
+
+      await database.photos.attachRemoteFile(workspaceId, records.photo.id, REMOTE_FILE);
+
+      const changes = await database.records.listChanges(workspaceId, { afterRevision: 100, limit: 10 });
+      expect(changes).toEqual([{ type: 'photo', record: records.photo, revision: 101 }]);
+      expect(await database.workspaces.findLatestRevision(workspaceId)).toBe(101);
+    });
+
+    it('keeps a file that is already attached', async () => {
+      await database.photos.attachRemoteFile(workspaceId, records.photo.id, { ...REMOTE_FILE, byteCount: 1 });
+
+      expect(await database.records.findRecord(workspaceId, 'photo', records.photo.id)).toEqual(records.photo);
+    });
+  });
+
   describe('members', () => {
     it("lists a workspace's members", async () => {
       expect(await database.members.listMembers(workspaceId)).toEqual([records.member]);

@@ -17,7 +17,7 @@ export function buildSignInMessage({ email, code, lifetimeMinutes }) {
       introduction: 'Enter this code in the Workmark app to sign in.',
       code,
       note: `It works once, for the next ${lifetimeMinutes} minutes. Don’t share it with anyone.`,
-      footer: 'Didn’t ask for a code? You can ignore this e-mail. Nobody can sign in without it.',
+      footer: 'Didn’t ask for a code? You can ignore this message. Nobody can sign in without it.',
     }),
   };
 }
@@ -37,7 +37,7 @@ export function buildInviteMessage({ email, role, inviter, workspaceName }) {
         'Enter the code we send you. There’s no password.',
       ],
       note: `This invite lasts ${LIMITS.inviteLifetimeDays} days. Already use Workmark with another company? Accept the invite in Settings.`,
-      footer: 'Not expecting this? You can ignore this e-mail and the invite will expire.',
+      footer: 'Not expecting this? You can ignore this message and the invite will expire.',
     }),
   };
 }

@@ -1,4 +1,4 @@
-// The only way to write a synced record. Revisions come from the locked workspace row, so they become visible in
+// Writes synced records. Revisions come from the locked workspace row, so they become visible in
 // order and a pull cannot skip one. Timestamps and sequences both skip rows that commit out of order.
 import { ApiError, createNotFoundError } from '../errors.js';
 

@@ -29,13 +29,10 @@ export function createPhotoService({ database, clock, blobs, renditions }) {
     const remoteKey =
       photo.remoteFile?.remoteKey ?? getPhotoKey(workspaceId, photo.id, await detectImageExtension(file.path));
     await blobs.storeFile(remoteKey, file);
+    if (photo.remoteFile) return;
 
-    await writeAsMember(database, membership, async ({ records, saveRecord }) => {
-      const currentPhoto = await records.getRecord('photo', photo.id);
-      if (currentPhoto.remoteFile) return;
-      const remoteFile = { remoteKey, byteCount: file.byteCount, receivedAt: getTimestamp(clock), purgedAt: null };
-      await saveRecord('photo', { ...currentPhoto, remoteFile });
-    });
+    const remoteFile = { remoteKey, byteCount: file.byteCount, receivedAt: getTimestamp(clock) };
+    await database.photos.attachRemoteFile(workspaceId, photo.id, remoteFile);
   }
 
   function createPhoto(membership, capture) {

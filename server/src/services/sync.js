@@ -59,7 +59,9 @@ export function createSyncService({ database, clock }) {
     const { changes, hasMore } =
       afterRevision === latestRevision ? { changes: [], hasMore: false } : await readPage(workspaceId, afterRevision);
 
-    const revision = changes.at(-1)?.revision ?? afterRevision;
+    // The last page can end above latestRevision, after a concurrent write, or below it, after an unused revision.
+    const lastRecordRevision = changes.at(-1)?.revision ?? 0;
+    const revision = hasMore ? lastRecordRevision : Math.max(lastRecordRevision, latestRevision);
     // Counting on every page would make a first sync quadratic.
     const remainingCount =
       hasMore && afterRevision === 0

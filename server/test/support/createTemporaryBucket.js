@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
-import { createS3BlobStore, createS3Client } from '../../src/storage/createS3BlobStore.js';
+import { createBlobStore } from '../../src/storage/createBlobStore.js';
+import { createS3Client } from '../../src/storage/createS3BlobStore.js';
 
 /** Returns `{ blobStore, close() }` on a new bucket of the service at S3_ENDPOINT. */
 export async function createTemporaryBucket() {
@@ -13,7 +14,7 @@ export async function createTemporaryBucket() {
   };
   const client = createS3Client(options);
   await client.makeBucket(options.bucket);
-  const blobStore = await createS3BlobStore(options);
+  const blobStore = await createBlobStore({ type: 's3', ...options });
 
   async function close() {
     await blobStore.deletePrefix('workspaces/');
