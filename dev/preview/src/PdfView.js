@@ -5,7 +5,7 @@ import { files } from './files.js';
 import Pager from './Pager.js';
 
 const PDFJS_URL = `${location.origin}/__dev/pdfjs`;
-const RENDER_SCALE = 2;
+const MIN_PIXEL_RATIO = 2;
 const CANVAS_STYLE = { width: '100%', height: '100%', objectFit: 'contain' };
 
 async function loadDocument(uri) {
@@ -25,7 +25,9 @@ function PdfPage({ pdfDocument, pageNumber, onError }) {
     const canvas = canvasRef.current;
     async function renderPage() {
       const page = await pdfDocument.getPage(pageNumber);
-      const viewport = page.getViewport({ scale: RENDER_SCALE });
+      const { width, height } = page.getViewport({ scale: 1 });
+      const fitScale = Math.min(window.innerWidth / width, window.innerHeight / height);
+      const viewport = page.getViewport({ scale: fitScale * Math.max(window.devicePixelRatio, MIN_PIXEL_RATIO) });
       canvas.width = viewport.width;
       canvas.height = viewport.height;
       await page.render({ canvas, viewport }).promise;

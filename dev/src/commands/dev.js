@@ -48,7 +48,10 @@ async function startEnvironment({ databaseUrl }) {
   const faultProxy = await startFaultProxy({ targetUrl: api.url, port: apiPort, host: '0.0.0.0' });
 
   console.log('Building the browser preview. The first build takes a minute or two.');
-  const bundlerUrl = await startLabelledMetro('preview', { directory: PREVIEW_DIRECTORY });
+  const bundlerUrl = await startLabelledMetro('preview', {
+    directory: PREVIEW_DIRECTORY,
+    port: await choosePort('DEV_BUNDLER_PORT', 8090),
+  });
   const [cameraDirectory] = await Promise.all([getCameraDirectory(), buildPreviewBundle(bundlerUrl)]);
   const gateway = await startGateway({
     port: await choosePort('DEV_PREVIEW_PORT', 8080),
@@ -76,6 +79,7 @@ Workmark is running ${databaseUrl ? 'on PostgreSQL' : 'in memory'}. Ctrl-C stops
   App only           ${gateway.url}/?frame=none
   API                http://localhost:${apiPort} (from a phone: ${phoneApiUrl})
   Metro for a phone  http://${lanAddress}:${metroPort}
+  For browser tests  PREVIEW_BUNDLER_URL=${bundlerUrl}
 
 Sign in with any e-mail address. Its code appears here and in the preview's mailbox.
 `);

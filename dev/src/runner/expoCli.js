@@ -5,7 +5,6 @@ import http from 'node:http';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as delay } from 'node:timers/promises';
-import getPort from 'get-port';
 import { getPackageDirectory, PREVIEW_DIRECTORY } from '../paths.js';
 
 const EXPO_CLI_PATH = path.join(getPackageDirectory('expo'), 'bin/cli');
@@ -44,8 +43,7 @@ async function isMetroReady(url) {
 }
 
 /** Resolves once Metro answers. Metro stops when this process exits; `onExit` reports an earlier stop. */
-export async function startMetro({ port: requestedPort, extraArgs = [], onExit, ...options }) {
-  const port = requestedPort ?? (await getPort());
+export async function startMetro({ port, extraArgs = [], onExit, ...options }) {
   const url = `http://localhost:${port}`;
   const child = spawnExpo(['start', '--port', String(port), ...extraArgs], options);
   while (!(await isMetroReady(url))) {
