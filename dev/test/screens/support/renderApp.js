@@ -15,7 +15,8 @@ const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 const openDevices = [];
 let server;
 
-configure({ asyncUtilTimeout: 20_000 });
+// With an empty Jest cache, React Native compiles each component during the wait that first renders it.
+configure({ asyncUtilTimeout: 30_000 });
 
 // Jest has no layout engine, so each mocked View reports the window's size to its onLayout handler.
 View.prototype.componentDidMount = function reportLayout() {
