@@ -41,9 +41,13 @@ export async function startFaultProxy({ targetUrl, port = 0, host = '127.0.0.1' 
   const agent = new http.Agent({ keepAlive: true });
   let faults = NO_FAULTS;
 
+  async function waitForLink(byteCount) {
+    if (faults.isLinkSlow) await delay(byteCount / SLOW_LINK_BYTES_PER_MS);
+  }
+
   async function* throttleChunks(chunks) {
     for await (const chunk of chunks) {
-      if (faults.isLinkSlow) await delay(chunk.length / SLOW_LINK_BYTES_PER_MS);
+      await waitForLink(chunk.length);
       yield chunk;
     }
   }
@@ -94,6 +98,8 @@ export async function startFaultProxy({ targetUrl, port = 0, host = '127.0.0.1' 
   return {
     url: `http://127.0.0.1:${server.address().port}`,
     getFaults: () => faults,
+    // Loopback buffers absorb megabytes, so a sender on this machine reports true progress only if it also waits.
+    waitForLink,
 
     setFaults(changes) {
       const unknownName = Object.keys(changes).find((name) => !(name in NO_FAULTS));
