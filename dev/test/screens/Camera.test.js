@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { layOutFrames } from './support/photoScreens.js';
 import { createOwnerDevice, renderApp } from './support/renderApp.js';
 import { pressButton } from './support/userActions.js';
 
@@ -19,7 +18,6 @@ function renderCamera() {
 
 async function takePhoto() {
   await renderCamera();
-  await layOutFrames();
   await pressButton('Take photo');
 }
 
@@ -62,7 +60,6 @@ it('triggers a haptic on a shutter press', async () => {
 
 it('passes the chosen flash mode to the camera', async () => {
   await renderCamera();
-  await layOutFrames();
 
   await pressButton('Flash off');
   await pressButton('Flash auto');
@@ -72,12 +69,10 @@ it('passes the chosen flash mode to the camera', async () => {
 
 it('enables the shutter after a failed camera is restarted', async () => {
   await renderCamera();
-  await layOutFrames();
-  fireEvent(screen.getByTestId('camera-view'), 'error', new Error('camera is in use'));
+  fireEvent(await screen.findByTestId('camera-view'), 'error', new Error('camera is in use'));
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
 
   await pressButton('Try again');
-  await layOutFrames();
 
   await waitFor(() => expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled());
 });

@@ -1,7 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { MARKUP_LIMITS } from '@workmark/domain';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { layOutFrames, listRenderedElements } from './support/photoScreens.js';
+import { listRenderedElements } from './support/listRenderedElements.js';
 import { createOwnerDevice, renderApp } from './support/renderApp.js';
 import { pressButton } from './support/userActions.js';
 
@@ -19,7 +19,6 @@ async function renderPhotoRoute(route, markup = null) {
   const projectId = await device.createProject();
   const photoId = await device.capturePhoto(projectId, { markup });
   await renderApp(device, { route, params: { projectId, photoId } });
-  await layOutFrames();
   return { getMarkup: () => device.getPhoto(photoId).annotation.markup };
 }
 
