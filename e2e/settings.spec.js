@@ -35,6 +35,25 @@ test('saves a logo and a typed colour code to the server', async ({ device, page
   await expect.poll(() => getWorkspace(owner)).toMatchObject({ accentColour: '#00AA88', logoKey: expect.any(String) });
 });
 
+test('fills in the colour code from the colour picker', async ({ device, page }) => {
+  await device.startSignedIn();
+  await openSettingsRow(page, 'Branding');
+  await getButton(page, 'Custom colour').click();
+
+  await page.getByLabel('Shade').click();
+
+  await expect(getTextbox(page, 'Colour code')).toHaveValue(/^#(?!F2C31B)[0-9A-F]{6}$/);
+});
+
+test('closes a sheet when its backdrop is pressed', async ({ device, page }) => {
+  await device.startSignedIn();
+  await openSettingsRow(page, 'Appearance');
+
+  await page.getByRole('dialog').click({ position: { x: 100, y: 100 } });
+
+  await expect(getButton(page, 'Dark')).toBeHidden();
+});
+
 test('refuses a logo that is no image and keeps the typed text', async ({ device, page }) => {
   await device.startSignedIn();
   await openSettingsRow(page, 'Branding');

@@ -4,10 +4,14 @@ import Card from './Card.js';
 import Icon from './Icon.js';
 import IconTile from './IconTile.js';
 
+// Text without a space, such as an e-mail address, could only wrap in mid-word.
+function getLineLimit(text, maxLineCount) {
+  return /\s/.test(text) ? maxLineCount : 1;
+}
+
 /** `left` stands in for the icon tile and `right` for the chevron. `children` go under the subtitle. */
 export default function ListRow({
   title,
-  titleLineCount = 2,
   subtitle,
   subtitleTone = 'secondary',
   icon,
@@ -29,11 +33,11 @@ export default function ListRow({
     >
       {icon ? <IconTile icon={icon} isDestructive={isDestructive} /> : left}
       <View className="flex-1 gap-px">
-        <AppText variant="rowTitle" tone={isDestructive ? 'danger-ink' : 'ink'} numberOfLines={titleLineCount}>
+        <AppText variant="rowTitle" tone={isDestructive ? 'danger-ink' : 'ink'} numberOfLines={getLineLimit(title, 2)}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="meta" tone={subtitleTone} numberOfLines={3}>
+          <AppText variant="meta" tone={subtitleTone} numberOfLines={getLineLimit(subtitle, 3)}>
             {subtitle}
           </AppText>
         )}

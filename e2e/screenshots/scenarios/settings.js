@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import {
   createLogoFile,
   createRejectedFooterEdit,
@@ -108,6 +109,18 @@ export const scenarios = [
       await device.startSignedIn({ branding: BRANDING });
       await openSettingsRow(page, 'Branding');
       await device.pickImages(getButton(page, 'Add logo'), [await createLogoFile()]);
+      await getButton(page, 'Change logo').click({ trial: true });
+    },
+  },
+  {
+    name: 'branding-wide-logo',
+    variants: ['phone', 'narrow'],
+    async run({ device, page }) {
+      const logoFile = await createLogoFile();
+      const buffer = await sharp(logoFile.buffer).extend({ right: 1024, extendWith: 'repeat' }).toBuffer();
+      await device.startSignedIn({ branding: { ...BRANDING, website: 'acme.example', regNumber: '01234567' } });
+      await openSettingsRow(page, 'Branding');
+      await device.pickImages(getButton(page, 'Add logo'), [{ ...logoFile, buffer }]);
       await getButton(page, 'Change logo').click({ trial: true });
     },
   },

@@ -16,6 +16,8 @@ export const branding = {
   removeLogo: 'Remove logo',
   accentColour: 'Accent colour',
   customColour: 'Custom colour',
+  shade: 'Shade',
+  hue: 'Hue',
   colourCode: 'Colour code',
   useColour: 'Use this colour',
   colours: { yellow: 'Yellow', orange: 'Orange', red: 'Red', blue: 'Blue', green: 'Green', black: 'Black' },

@@ -2,7 +2,7 @@ import { colord } from 'colord';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Icon from '../../../components/Icon.js';
 import SectionLabel from '../../../components/SectionLabel.js';
 import { ACCENT_SWATCHES } from '../../../constants/theme.js';
@@ -31,27 +31,19 @@ export default function AccentColourField({ control }) {
   return (
     <View>
       <SectionLabel className="mb-2">{t('branding.accentColour')}</SectionLabel>
-      <View className="flex-row gap-[7px]">
-        <ScrollView
-          role="radiogroup"
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          className="grow-0"
-          contentContainerClassName="gap-[7px]"
-        >
-          {Object.entries(ACCENT_SWATCHES).map(([name, colour]) => (
-            <Swatch
-              key={name}
-              role="radio"
-              aria-label={t(`branding.colours.${name}`)}
-              aria-checked={colour === value}
-              colour={colour}
-              icon={colour === value ? 'checkmark' : null}
-              onPress={() => onChange(colour)}
-            />
-          ))}
-        </ScrollView>
+      <View className="max-w-[400px] flex-row flex-wrap justify-between gap-y-2">
+        {Object.entries(ACCENT_SWATCHES).map(([name, colour]) => (
+          <Swatch
+            key={name}
+            role="radio"
+            aria-label={t(`branding.colours.${name}`)}
+            aria-checked={colour === value}
+            colour={colour}
+            icon={colour === value ? 'checkmark' : null}
+            onPress={() => onChange(colour)}
+          />
+        ))}
+
         <Swatch
           role="button"
           aria-label={t('branding.customColour')}

@@ -44,12 +44,12 @@ export default function SampleHeader({ control, companyName, logoUri }) {
       className="overflow-hidden rounded-card bg-fill px-4 pt-4"
     >
       <View className="gap-2.5 rounded-t-md bg-paper p-3.5" style={SHADOWS.card}>
-        <View className="min-h-9 flex-row items-center gap-2">
+        <View className="min-h-9 flex-row flex-wrap content-center items-center justify-end gap-2">
           {logoUri && <SampleLogo uri={logoUri} />}
-          <PaperText className="min-w-[76px] flex-1 text-[13px] text-paper-ink" style={{ fontWeight: 'bold' }}>
+          <PaperText className="min-w-[76px] grow basis-0 text-[13px] text-paper-ink" style={{ fontWeight: 'bold' }}>
             {companyName}
           </PaperText>
-          <View className="max-w-[50%] shrink">
+          <View className="max-w-[150px]">
             {detailLines.map((line, index) => (
               <PaperText key={index} className="text-right text-[8px] leading-[11px] text-paper-secondary">
                 {line}

@@ -27,7 +27,6 @@ export default function MemberRow({ member, onPress }) {
   return (
     <ListRow
       title={title}
-      titleLineCount={member.name ? 2 : 1}
       subtitle={subtitle}
       subtitleTone={isExpired ? 'danger-ink' : 'secondary'}
       accessibilityLabel={`${title}, ${role}, ${subtitle}`}
