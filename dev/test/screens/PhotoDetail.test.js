@@ -81,6 +81,18 @@ it('keeps the position of the open photo when its stage changes', async () => {
   expect(screen.getByRole('heading', { name: '1 of 2' })).toBeOnTheScreen();
 });
 
+it('uploads a failed photo on Retry upload', async () => {
+  device.controls.setAirplaneMode(true);
+  const photoId = await device.capturePhoto(params.projectId);
+  await device.getServices().store.updateUploadTasks([photoId], { uploadState: 'failed' });
+  device.controls.setAirplaneMode(false);
+  await renderApp(device, { route: 'PhotoDetail', params: { ...params, photoId } });
+
+  await pressButton('Retry upload');
+
+  expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
+});
+
 it('returns to a deleted photo on Undo', async () => {
   await device.capturePhoto(params.projectId, { stage: 'during' });
   await renderPhoto();

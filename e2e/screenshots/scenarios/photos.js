@@ -126,6 +126,22 @@ export const scenarios = [
     },
   },
   {
+    name: 'photo-detail-upload-failed',
+    async run({ device, page }) {
+      await device.startSignedIn({ projects: [{ title: PROJECT_TITLE }] });
+      await device.setSwitches({ isAirplaneMode: true, locationPermission: 'denied' });
+      await device.openProject(PROJECT_TITLE);
+      await device.takePhotos(1);
+      // Ten real attempts take six hours of backoff.
+      await page.evaluate(() => {
+        const { store } = window.preview.services.session.state.getState().workspaceServices;
+        return store.updateUploadTasks([...store.state.getState().uploadTasks.keys()], { uploadState: 'failed' });
+      });
+      await page.getByRole('button', { name: /^Before photo 1/ }).click();
+      await scrollToText(page, 'Retry upload');
+    },
+  },
+  {
     name: 'photo-detail-zoomed',
     async run({ device, page }) {
       await startInPhoto(device);

@@ -10,7 +10,6 @@ export default function AspectFrame({ aspectRatio, children }) {
   const width = container ? Math.min(container.width, container.height * aspectRatio) : 0;
   return (
     <View
-      testID="aspect-frame"
       className="flex-1 items-center justify-center overflow-hidden"
       onLayout={({ nativeEvent }) => setContainer(nativeEvent.layout)}
     >

@@ -17,7 +17,7 @@ export const camera = {
     cameraTitle: 'Camera',
     cameraReason: 'Photos go straight into the job, not your camera roll.',
     locationTitle: 'Location',
-    locationReason: 'Shows where each photo was taken. It’s optional, and only used while the camera is open.',
+    locationReason: 'Optional. Shows where each photo was taken, and is only used in the camera.',
     continue: 'Continue',
     deniedTitle: 'Camera access is off',
     deniedMessage: 'Workmark needs the camera to take photos for this job. Turn it on in Settings, then come back.',

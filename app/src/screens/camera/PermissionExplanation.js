@@ -35,7 +35,7 @@ export default function PermissionExplanation({ onContinue }) {
           <View className="mb-1 h-[104px] w-[104px] items-center justify-center rounded-full bg-accent-tint">
             <Icon name="camera-outline" size={44} tone="link" />
           </View>
-          <AppText role="heading" variant="headline" className="max-w-[280px] text-center">
+          <AppText role="heading" variant="headline" className="max-w-[260px] text-center">
             {t('camera.permission.title')}
           </AppText>
           <AppText variant="small" tone="secondary" className="max-w-[280px] text-center">

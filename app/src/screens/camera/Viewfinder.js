@@ -84,7 +84,7 @@ export default function Viewfinder({ ref, flash, isTorchOn, status, onStatusChan
               icon="search"
               label={t('camera.resetZoom')}
               onPress={() => setZoom(0)}
-              className="absolute bottom-24 self-center"
+              className="absolute bottom-[88px] right-3"
             />
           )}
         </View>

@@ -77,17 +77,19 @@ export default function CompareSlider({ before, after, size }) {
         collapsable={false}
         style={[size, styles.clip]}
       >
-        <PhotoImage photo={after} size="large" showMarkup={false} />
-        <OverlayLabel label={t('common.stages.after')} className="absolute right-3 top-3" />
-        <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
-          <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
-            <PhotoImage photo={before} size="large" showMarkup={false} />
-            <OverlayLabel label={t('common.stages.before')} className="absolute left-3 top-3" />
+        <View className="pointer-events-none flex-1">
+          <PhotoImage photo={after} size="large" showMarkup={false} />
+          <OverlayLabel label={t('common.stages.after')} className="absolute right-3 top-3" />
+          <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
+            <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
+              <PhotoImage photo={before} size="large" showMarkup={false} />
+              <OverlayLabel label={t('common.stages.before')} className="absolute left-3 top-3" />
+            </Animated.View>
           </Animated.View>
-        </Animated.View>
-        <Animated.View style={[styles.divider, dividerStyle]}>
-          <Divider />
-        </Animated.View>
+          <Animated.View style={[styles.divider, dividerStyle]}>
+            <Divider />
+          </Animated.View>
+        </View>{' '}
       </View>
     </GestureDetector>
   );
