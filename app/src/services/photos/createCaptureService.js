@@ -2,7 +2,7 @@
 // so a capture that a crash or a full disk interrupts is completed by `resumeCaptures`.
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { AppError, ignoreFailure } from '../errors.js';
+import { AppError } from '../errors.js';
 import { createUploadTask } from '../uploads/uploadTasks.js';
 
 export function createCaptureService({ platform, store, paths, photoFiles }) {
@@ -66,10 +66,14 @@ export function createCaptureService({ platform, store, paths, photoFiles }) {
     return runExclusively(completeCapture, draft);
   }
 
-  /** Never rejects: `unsavedCount` tells how many captures remain. */
+  /** Never rejects: resolves to the error of each capture that failed again. */
   function resumeCaptures() {
     return runExclusively(async () => {
-      for (const draft of [...unsavedDrafts.values()]) await ignoreFailure(completeCapture(draft));
+      const errors = [];
+      for (const draft of [...unsavedDrafts.values()]) {
+        await completeCapture(draft).catch((error) => errors.push(error));
+      }
+      return errors;
     });
   }
 
