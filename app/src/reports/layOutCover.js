@@ -11,7 +11,7 @@ const FACT_LABEL_HEIGHT_PX = 20;
 const STACKED_FACT_GAP_PX = 6;
 
 /** The lines at the right of the letterhead. */
-export function listCompanyDetails({ address, phone, email, website, regNumber }) {
+function listCompanyDetails({ address, phone, email, website, regNumber }) {
   const lines = [
     address?.replace(/,?\s*\n\s*/g, ', '),
     joinDetails([phone, email]),

@@ -37,6 +37,7 @@ async function startWithOutOfDateReport(device) {
 }
 
 async function openReportList(device) {
+  await getButton(device.page, 'Reported 1').click();
   await device.openProject('Kitchen rewire');
   await device.page.getByRole('button', { name: /^Reports/ }).click();
 }
@@ -218,7 +219,9 @@ export const scenarios = [
     name: 'report-preview-loading',
     async run({ device, openDevice, page }) {
       await startWithRemoteReport({ device, openDevice });
-      await device.setFaults({ delayMs: 25_000 });
+      await page.evaluate(() => {
+        window.preview.platform.transfers.download = () => new Promise(() => {});
+      });
       await openFirstVersion(page);
       await waitForText(page, 'Opening the report…');
     },

@@ -2,7 +2,7 @@ export const reports = {
   pageCount_one: '{{count}} page',
   pageCount_other: '{{count}} pages',
   newVersion: 'Make a new version',
-  outOfDate: 'This project has changed since version {{version}} was made.',
+  outOfDate: 'This project has changed since version {{version}}.',
   signedBy: 'Signed by {{name}}',
   goBack: 'Go back',
 
@@ -36,7 +36,7 @@ export const reports = {
     selectAll: 'Select all',
     selectNone: 'Select none',
     noneSelected: 'Choose at least one photo.',
-    tooMany: 'A report holds up to {{limit}} photos. Deselect {{excessCount}} to carry on.',
+    tooMany: 'A report holds up to {{limit}} photos. Deselect {{excessCount}}.',
   },
 
   quality: {

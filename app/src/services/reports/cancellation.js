@@ -1,9 +1,7 @@
 import { AppError } from '../errors.js';
 
-export const CANCELLED_CODE = 'cancelled';
-
 function createCancelledError() {
-  return new AppError(CANCELLED_CODE, 'signal was aborted');
+  return new AppError('cancelled', 'signal was aborted');
 }
 
 export function throwIfCancelled(signal) {

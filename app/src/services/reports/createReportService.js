@@ -94,6 +94,7 @@ export function createReportService({ platform, store, api, sync, paths, photoFi
       throw new AppError('too_many_photos', `photo count ${photos.length} exceeds ${LIMITS.reportPhotoCount}`);
     }
     const fields = reportOptionsSchema.parse({ ...options, photoIds: photos.map((photo) => photo.id) });
+    await store.setPreference(OPTIONS_PREFERENCE_KEY, pickRememberedOptions(options));
     const contentSha256 = await hashPrintableContent(records, fields.photoIds);
     const images = await resolveImages({ photos, quality: options.quality, canDownload: isSynced, signal, onProgress });
 
@@ -108,7 +109,6 @@ export function createReportService({ platform, store, api, sync, paths, photoFi
 
   /** Resolves to the id of the new report. The record is written last, so a failure or cancellation leaves none. */
   async function generateReport(draft, { signal, onProgress } = {}) {
-    await store.setPreference(OPTIONS_PREFERENCE_KEY, pickRememberedOptions(draft.options));
     const snapshot = buildSnapshot(draft);
     const printing = printReport(platform, { snapshot, images: draft.images, signal, onProgress });
     const { bytes, pageCount } = await raceWithCancellation(printing, signal);
