@@ -3,13 +3,7 @@ import { createCrypto } from './createCrypto.js';
 import { createFiles } from './createFiles.js';
 import { createImages } from './createImages.js';
 import { createTransfers } from './createTransfers.js';
-
-/** Reads the whole body before resolving, so that an idle process has no response still arriving. */
-async function fetchBuffered(url, init) {
-  const response = await fetch(url, init);
-  const body = await response.arrayBuffer();
-  return new Response(body.byteLength > 0 ? body : null, response);
-}
+import { fetchBuffered } from './httpRequests.js';
 
 function bindNetwork({ disk, link }, appProcess) {
   const transfers = createTransfers(disk, link.waitForLink);

@@ -2,19 +2,10 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import http from 'node:http';
-import https from 'node:https';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-
-function sendRequest(url, options, bodyChunks) {
-  return new Promise((resolve, reject) => {
-    const request = (url.startsWith('https:') ? https : http).request(url, options, resolve);
-    request.on('error', reject);
-    pipeline(bodyChunks, request).catch(reject);
-  });
-}
+import { sendRequest } from './httpRequests.js';
 
 /** Returns the request's content type, and the text before and after the file's bytes. */
 function buildEnvelope({ multipart, contentType = 'application/octet-stream', fileName }) {
