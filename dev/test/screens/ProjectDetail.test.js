@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { buildReportFields } from '../../../domain/test/factories.js';
-import { listRenderedElements } from './support/photoScreens.js';
+import { listRenderedElements } from './support/listRenderedElements.js';
 import { createMemberDevice, createOwnerDevice, renderApp } from './support/renderApp.js';
 import { fillFields, findButton, pressButton } from './support/userActions.js';
 

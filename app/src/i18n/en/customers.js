@@ -4,7 +4,7 @@ export const customers = {
   searchLabel: 'Search customers',
   searchPlaceholder: 'Name, phone or address',
   emptyTitle: 'No customers yet',
-  emptyMessage: 'Add one here or as you create a project. Their sites, jobs and reports are kept together.',
+  emptyMessage: 'Keep each customer’s sites, jobs and reports in one place.',
   emptyPane: 'A customer’s sites, projects and reports will show here.',
   noMatchesTitle: 'No customers found',
   noMatchesMessage: 'Try a name, phone number, e-mail, address or postcode.',

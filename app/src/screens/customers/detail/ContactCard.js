@@ -18,7 +18,7 @@ function ContactRow({ icon, text, label = text, onPress }) {
       className="min-h-[50px] flex-row items-center gap-3 border-t border-border px-4 py-2 active:opacity-60"
     >
       <Icon name={icon} tone="link" />
-      <AppText variant="rowTitle" tone="link" className="flex-1">
+      <AppText variant="rowTitle" tone="link" className="min-w-0 flex-1">
         {text}
       </AppText>
     </Pressable>
@@ -42,7 +42,7 @@ export default function ContactCard({ customer }) {
       <View className="flex-row items-center gap-3 p-3.5">
         <Avatar name={name} isProminent />
         <View className="flex-1">
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="header">
             {name}
           </AppText>
           {contactName && (
@@ -78,7 +78,7 @@ export default function ContactCard({ customer }) {
       {notes && (
         <View className="flex-row gap-3 border-t border-border px-4 py-3.5">
           <Icon name="reader-outline" tone="secondary" />
-          <AppText selectable variant="small" tone="secondary" className="flex-1">
+          <AppText selectable variant="small" tone="secondary" className="min-w-0 flex-1">
             {notes}
           </AppText>
         </View>

@@ -34,7 +34,6 @@ export default function CustomerDetail({ customerId, isPane = false, onClose }) 
       <CustomerHistory customerId={customerId} header={<ContactCard customer={customer} />} />
       <BottomBar>
         <Button
-          icon="add"
           label={t('customers.detail.newProject')}
           onPress={() => navigation.navigate('ProjectForm', { customerId })}
           className="flex-1"

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../../components/Button.js';
 import Chip from '../../../components/Chip.js';
-import ChipRow from '../../../components/ChipRow.js';
 import { useProjectCounts } from './useProjectCounts.js';
 
 /** The Photos, Reports and Details chips, and the button that starts `selection`. */
@@ -18,24 +17,22 @@ export default function ProjectTabs({ projectId, selectedTab, onSelectTab, selec
   }
 
   return (
-    <View className="flex-row items-center">
-      <ChipRow className="flex-1">
-        {Object.entries(countsByTab).map(([tab, count]) => (
-          <Chip
-            key={tab}
-            label={t(`projects.detail.tabs.${tab}`)}
-            count={count > 0 ? count : undefined}
-            isSelected={tab === selectedTab}
-            onPress={() => selectTab(tab)}
-          />
-        ))}
-      </ChipRow>
+    <View className="flex-row flex-wrap items-center gap-x-2 px-gutter">
+      {Object.entries(countsByTab).map(([tab, count]) => (
+        <Chip
+          key={tab}
+          label={t(`projects.detail.tabs.${tab}`)}
+          count={count > 0 ? count : undefined}
+          isSelected={tab === selectedTab}
+          onPress={() => selectTab(tab)}
+        />
+      ))}
       {canSelect && (
         <Button
           variant="link"
           label={t('projects.selection.start')}
           onPress={() => selection.selectPhotos([])}
-          className="ml-2 mr-gutter"
+          className="ml-auto"
         />
       )}
     </View>
