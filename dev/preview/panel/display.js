@@ -16,7 +16,8 @@ function layOutFrame({ size, rotation, colorScheme }) {
   const { width, height } = VIEWPORTS[size];
   Object.assign(frame.querySelector('iframe'), rotation === 0 ? { width, height } : { width: height, height: width });
   frame.dataset.size = size;
-  frame.style.scale = Math.min(1, viewport.clientWidth / frame.offsetWidth, viewport.clientHeight / frame.offsetHeight);
+  const scale = Math.min(1, viewport.clientWidth / frame.offsetWidth, viewport.clientHeight / frame.offsetHeight);
+  frame.style.transform = `translate(-50%, -50%) scale(${scale})`;
   document.documentElement.style.colorScheme = colorScheme;
 }
 

@@ -70,7 +70,6 @@ main {
   box-shadow:
     0 0 0 2px #55555a,
     0 20px 50px rgb(0 0 0 / 25%);
-  translate: -50% -50%;
 }
 
 #frame:not([data-size='phone']) {

@@ -11,13 +11,13 @@ import { createTransferRegistry } from './createTransferRegistry.js';
 const FREE_BYTES_BY_STORAGE_LEVEL = { normal: 32e9, low: 80e6, full: 0 };
 
 /** @param filesUrl the URL under which the browser sees the directories `documents` and `cache` */
-export async function createBridgedDevice({ directory, filesUrl, apiUrl, cameraDirectory }) {
+export async function createBridgedDevice({ directory, filesUrl, faultProxy, cameraDirectory }) {
   const disk = createDisk(directory);
   const files = createFiles(disk);
   const crypto = createCrypto(disk);
   const images = createImages(disk);
   const printer = createPrinter(disk);
-  const transfers = createTransfers(disk);
+  const transfers = createTransfers(disk, faultProxy.waitForLink);
   const transferRegistry = createTransferRegistry();
   const camera = await createCameraSource(disk, cameraDirectory);
   const containerUri = disk.getDocumentUri('..');
@@ -34,7 +34,7 @@ export async function createBridgedDevice({ directory, filesUrl, apiUrl, cameraD
   function startTransfer({ direction, path, uri, ...options }) {
     if (!path.startsWith('/')) throw new Error(`path must start with "/", received ${path}`);
     const runTransfer = direction === 'upload' ? transfers.upload : transfers.download;
-    const request = { ...options, url: apiUrl + path, uri: toFileUri(uri) };
+    const request = { ...options, url: faultProxy.url + path, uri: toFileUri(uri) };
     return transferRegistry.startTransfer((callbacks) => runTransfer({ ...request, ...callbacks }));
   }
 

@@ -19,7 +19,7 @@ async function settleOperation(runOperation) {
   }
 }
 
-export async function deviceRoutes(app, { devicesDirectory, apiUrl, cameraDirectory }) {
+export async function deviceRoutes(app, { devicesDirectory, faultProxy, cameraDirectory }) {
   const devicesById = new Map();
 
   async function getDevice(request) {
@@ -27,7 +27,7 @@ export async function deviceRoutes(app, { devicesDirectory, apiUrl, cameraDirect
     if (!devicesById.has(deviceId)) {
       const directory = path.join(devicesDirectory, deviceId);
       const filesUrl = `http://${request.host}${app.prefix}/${deviceId}/files`;
-      devicesById.set(deviceId, createBridgedDevice({ directory, filesUrl, apiUrl, cameraDirectory }));
+      devicesById.set(deviceId, createBridgedDevice({ directory, filesUrl, faultProxy, cameraDirectory }));
     }
     const device = await devicesById.get(deviceId);
     const storageLevel = request.headers['x-device-storage'];

@@ -34,7 +34,7 @@ export async function startGateway({ port = 0, bundle, faultProxy, mailbox, devi
   app.addHook('onRequest', rejectOtherOrigins);
 
   app.register(panelRoutes, { prefix: '/__dev', mailbox, faultProxy });
-  app.register(deviceRoutes, { prefix: '/__dev/devices', devicesDirectory, apiUrl: faultProxy.url, cameraDirectory });
+  app.register(deviceRoutes, { prefix: '/__dev/devices', devicesDirectory, faultProxy, cameraDirectory });
   app.register(fastifyStatic, {
     prefix: '/__dev/pdfjs',
     root: getPackageDirectory('pdfjs-dist'),
