@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,7 +18,7 @@ const HIDE_DURATION_MS = 180;
 const styles = StyleSheet.create({
   modal: { margin: 0 },
   content: { paddingHorizontal: LAYOUT.gutter, paddingTop: 4, paddingBottom: 4 },
-  frame: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  frame: { flex: 1, alignItems: 'center' },
 });
 
 /**
@@ -49,7 +49,6 @@ export default function Sheet({ isVisible, onClose, title, footer, isScrollable 
   return (
     <Modal
       isVisible={isVisible && !dismissal}
-      onBackdropPress={handleCancel}
       onBackButtonPress={handleCancel}
       onModalHide={handleHidden}
       animationIn={isTablet ? 'fadeIn' : 'slideInUp'}
@@ -72,6 +71,7 @@ export default function Sheet({ isVisible, onClose, title, footer, isScrollable 
           { justifyContent: isTablet ? 'center' : 'flex-end', paddingTop: insets.top + LAYOUT.gutter },
         ]}
       >
+        <Pressable aria-hidden tabIndex={-1} onPress={handleCancel} style={StyleSheet.absoluteFill} />
         <ThemeScope scheme={scheme} className="w-full max-w-form shrink">
           <SheetContext.Provider value={closeSheet}>
             <View

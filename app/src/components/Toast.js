@@ -8,6 +8,7 @@ import ThemeScope from './ThemeScope.js';
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', left: LAYOUT.gutter, right: LAYOUT.gutter, alignItems: 'center' },
+  content: { maxWidth: '100%' },
   withAction: { pointerEvents: 'box-none' },
   withoutAction: { pointerEvents: 'none' },
 });
@@ -16,33 +17,33 @@ const styles = StyleSheet.create({
 export default function Toast({ message, isError, actionLabel, onActionPress }) {
   const { abovePill } = useBottomOffsets();
   return (
-    <KeyboardStickyView
-      style={[styles.frame, actionLabel ? styles.withAction : styles.withoutAction, { bottom: abovePill }]}
-    >
-      <ThemeScope scheme="dark" className="max-w-full">
-        <View
-          role="alert"
-          className="max-w-form flex-row items-center gap-2.5 rounded-card border border-border bg-fill px-4"
-          style={SHADOWS.floating}
-        >
-          <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tone={isError ? 'danger-ink' : 'success-ink'} />
-          <AppText variant="small" className="shrink py-3.5">
-            {message}
-          </AppText>
-          {actionLabel && (
-            <Pressable
-              role="button"
-              aria-label={actionLabel}
-              onPress={onActionPress}
-              className="min-h-11 min-w-11 justify-center pl-3 active:opacity-60"
-            >
-              <AppText variant="rowTitle" tone="link">
-                {actionLabel}
-              </AppText>
-            </Pressable>
-          )}
-        </View>
-      </ThemeScope>
-    </KeyboardStickyView>
+    <View style={[styles.frame, actionLabel ? styles.withAction : styles.withoutAction, { bottom: abovePill }]}>
+      <KeyboardStickyView style={styles.content}>
+        <ThemeScope scheme="dark" className="max-w-full">
+          <View
+            role="alert"
+            className="max-w-form flex-row items-center gap-2.5 rounded-card border border-border bg-fill px-4"
+            style={SHADOWS.floating}
+          >
+            <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tone={isError ? 'danger-ink' : 'success-ink'} />
+            <AppText variant="small" className="shrink py-3.5">
+              {message}
+            </AppText>
+            {actionLabel && (
+              <Pressable
+                role="button"
+                aria-label={actionLabel}
+                onPress={onActionPress}
+                className="min-h-11 min-w-11 justify-center pl-3 active:opacity-60"
+              >
+                <AppText variant="rowTitle" tone="link">
+                  {actionLabel}
+                </AppText>
+              </Pressable>
+            )}
+          </View>
+        </ThemeScope>
+      </KeyboardStickyView>
+    </View>
   );
 }
