@@ -5,7 +5,11 @@ import { AppError } from '../../src/services/errors.js';
 const PICTURE = { uri: 'file:///cache/shot.jpg', widthPx: 3000, heightPx: 4000 };
 
 function createTestSession(options) {
-  const captures = { saveCapture: vi.fn(async () => 'photo-id') };
+  const captures = {
+    state: { getState: () => ({ unsavedCount: 0 }) },
+    saveCapture: vi.fn(async () => 'photo-id'),
+    resumeCaptures: vi.fn(),
+  };
   const clock = { now: vi.fn(() => 1000) };
   const session = createCameraSession({ projectId: 'project-id', captures, clock, ...options });
   const pressShutter = (overrides) =>
@@ -96,6 +100,15 @@ describe('createCameraSession', () => {
     captures.saveCapture.mockRejectedValue(new AppError('file_missing', 'picture does not exist'));
 
     await pressShutter();
+
+    expect(session.state.getState().missedCount).toBe(1);
+  });
+
+  it('counts a picture whose file has gone before a retry as missed', async () => {
+    const { session, captures } = createTestSession();
+    captures.resumeCaptures.mockResolvedValue([new AppError('file_missing', 'picture does not exist')]);
+
+    await session.retryUnsavedShots();
 
     expect(session.state.getState().missedCount).toBe(1);
   });

@@ -93,6 +93,17 @@ it('uploads a failed photo on Retry upload', async () => {
   expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
 });
 
+it('moves the compare divider with a screen reader action', async () => {
+  await device.capturePhoto(params.projectId, { stage: 'after', beforePhotoId: params.photoId });
+  await renderPhoto();
+  await pressButton(/^Compare before and after/);
+  const slider = await screen.findByRole('adjustable', { name: 'Before and after divider' });
+
+  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  expect(slider).toHaveAccessibilityValue({ now: 60 });
+});
+
 it('returns to a deleted photo on Undo', async () => {
   await device.capturePhoto(params.projectId, { stage: 'during' });
   await renderPhoto();

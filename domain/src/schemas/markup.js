@@ -16,7 +16,11 @@ export const markupTextSchema = z.object({ text: createLineSchema(MARKUP_LIMITS.
 const shapeSchema = z.discriminatedUnion('type', [
   // An arrow runs from tail to head; an ellipse fills the box between two opposite corners.
   z.strictObject({ type: z.enum(['arrow', 'ellipse']), colour: colourSchema, points: pointsSchema.length(2) }),
-  z.strictObject({ type: z.literal('freehand'), colour: colourSchema, points: pointsSchema.min(2) }),
+  z.strictObject({
+    type: z.literal('freehand'),
+    colour: colourSchema,
+    points: pointsSchema.min(2).max(MARKUP_LIMITS.pointCount),
+  }),
   z.strictObject({
     type: z.literal('text'),
     colour: colourSchema,
@@ -48,6 +52,7 @@ export function hasMarkupCapacityForText(shapes) {
 
 export const markupSchema = z
   .array(shapeSchema)
+  .max(MARKUP_LIMITS.shapeCount)
   .refine(
     isMarkupWithinLimits,
     `markup exceeds ${MARKUP_LIMITS.shapeCount} shapes, ${MARKUP_LIMITS.pointCount} points or ${LIMITS.markupBytes} bytes`,

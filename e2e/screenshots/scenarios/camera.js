@@ -1,13 +1,5 @@
 import { expect } from '@playwright/test';
-import { getScenePath } from '../../../dev/src/scenes/renderScenes.js';
-import {
-  getButton,
-  openCamera,
-  openPhoto,
-  pinchOut,
-  PROJECT_TITLE,
-  takePhotoAsDiskFills,
-} from '../../support/photoActions.js';
+import { getButton, openCamera, pinchOut, PROJECT_TITLE, takePhotoAsDiskFills } from '../../support/photoActions.js';
 
 async function startInCamera(device, switches = {}) {
   await device.startSignedIn({ projects: [{ title: PROJECT_TITLE, reference: 'P-0042' }] });
@@ -22,9 +14,10 @@ async function takeShots(page, count) {
 }
 
 async function startWithOverlay(device) {
-  const imagePath = await getScenePath('consumer-unit-after');
-  await device.startSignedIn({ projects: [{ photos: [{ stage: 'before', imagePath }] }] });
-  await openPhoto(device);
+  await startInCamera(device);
+  await getButton(device.page, 'Take photo').click();
+  await getButton(device.page, 'Done').click();
+  await device.page.getByRole('button', { name: /^Before photo 1/ }).click();
   await device.page.getByRole('button', { name: /^Take after photo/ }).click();
   await device.page.getByTestId('before-overlay').locator('img').waitFor();
 }

@@ -19,8 +19,8 @@ function buildShape(type, colour, ...points) {
 
 const MARKUP = [
   buildShape('ellipse', '#FF3B30', [180, 270], [700, 500]),
-  buildShape('arrow', '#FFD60A', [250, 830], [370, 530]),
-  { ...buildShape('text', '#FFD60A', [400, 890]), text: 'No RCD protection' },
+  buildShape('arrow', '#FFD60A', [820, 130], [660, 290]),
+  { ...buildShape('text', '#FFD60A', [560, 80]), text: 'No RCD protection' },
 ];
 
 /** `firstPhoto` and `everyPhoto` override photo fields. */

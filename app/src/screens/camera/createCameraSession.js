@@ -45,25 +45,27 @@ export function createCameraSession({ projectId, beforePhotoId = null, captures,
     try {
       picture = await runExclusive(takePicture);
     } catch {
-      recordMissedShot(request);
+      recordMissedShot();
+      if (request.annotation.beforePhotoId) pairNextShot();
       return false;
     }
     try {
       await captures.saveCapture({ ...request, picture });
       return true;
     } catch (saveError) {
-      // Every other failure leaves the picture with the capture service for a retry.
-      if (getErrorCode(saveError) === 'file_missing') recordMissedShot(request);
-      else state.setState({ saveError });
+      recordSaveError(saveError);
       return false;
     }
   }
 
-  function recordMissedShot({ annotation }) {
-    state.setState(({ missedCount, nextBeforePhotoId }) => ({
-      missedCount: missedCount + 1,
-      nextBeforePhotoId: annotation.beforePhotoId ?? nextBeforePhotoId,
-    }));
+  // Unless its file has gone, the picture stays with the capture service for a retry.
+  function recordSaveError(saveError) {
+    if (getErrorCode(saveError) === 'file_missing') recordMissedShot();
+    else state.setState({ saveError });
+  }
+
+  function recordMissedShot() {
+    state.setState(({ missedCount }) => ({ missedCount: missedCount + 1 }));
   }
 
   /** Resolves when the shots queued so far have settled, to whether all of them were saved. */
@@ -74,7 +76,8 @@ export function createCameraSession({ projectId, beforePhotoId = null, captures,
 
   /** Resolves to whether no unsaved shot remains. */
   async function retryUnsavedShots() {
-    await captures.resumeCaptures();
+    const saveErrors = await captures.resumeCaptures();
+    saveErrors.forEach(recordSaveError);
     return captures.state.getState().unsavedCount === 0;
   }
 

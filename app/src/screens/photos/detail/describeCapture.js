@@ -38,10 +38,9 @@ export function listCaptureNotes(capture) {
   return notes;
 }
 
-/** Two lines of four groups of eight digits. */
+/** Groups of eight digits, so that the hash can wrap. */
 export function formatHash(sha256) {
-  const groups = sha256.match(/.{8}/g);
-  return `${groups.slice(0, 4).join(' ')}\n${groups.slice(4).join(' ')}`;
+  return sha256.match(/.{8}/g).join(' ');
 }
 
 function describeLocation(capture) {

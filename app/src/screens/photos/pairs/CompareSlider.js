@@ -89,7 +89,7 @@ export default function CompareSlider({ before, after, size }) {
           <Animated.View style={[styles.divider, dividerStyle]}>
             <Divider />
           </Animated.View>
-        </View>{' '}
+        </View>
       </View>
     </GestureDetector>
   );
