@@ -9,6 +9,7 @@ export * from './permissions.js';
 export * from './photos.js';
 export * from './projects.js';
 export * from './references.js';
+export * from './reportLinks.js';
 export * from './schemas/capture.js';
 export * from './schemas/fields.js';
 export * from './schemas/markup.js';

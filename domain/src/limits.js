@@ -23,5 +23,6 @@ export const LIMITS = Object.freeze({
   pushBytes: 5 * MEGABYTE,
   pullRecordCount: 200,
   inviteLifetimeDays: 7,
+  reportLinkLifetimeDays: 30,
   deletedPhotoRetentionDays: 30,
 });

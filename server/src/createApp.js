@@ -9,9 +9,12 @@ import { registerOpenApi } from './plugins/openApi.js';
 import { registerRateLimits } from './plugins/rateLimits.js';
 import { registerAccountRoutes } from './routes/account.js';
 import { registerAuthRoutes } from './routes/auth.js';
+import { registerEvidenceExportRoutes } from './routes/evidenceExports.js';
 import { registerLogoRoutes } from './routes/logos.js';
 import { registerMemberRoutes } from './routes/members.js';
+import { registerPageRoutes } from './routes/pages.js';
 import { registerPhotoRoutes } from './routes/photos.js';
+import { registerReportLinkRoutes } from './routes/reportLinks.js';
 import { registerReportRoutes } from './routes/reports.js';
 import { registerSyncRoutes } from './routes/sync.js';
 import { registerSystemRoutes } from './routes/system.js';
@@ -32,6 +35,9 @@ const ROUTE_PLUGINS = [
   registerPhotoRoutes,
   registerReportRoutes,
   registerLogoRoutes,
+  registerReportLinkRoutes,
+  registerEvidenceExportRoutes,
+  registerPageRoutes,
   registerSystemRoutes,
 ];
 
@@ -62,7 +68,7 @@ export async function createApp({ config, database, blobStore, mailer, clock }) 
   registerAuthentication(app);
   await registerRateLimits(app, config);
   await registerOpenApi(app, config);
-  for (const routePlugin of ROUTE_PLUGINS) app.register(routePlugin);
+  for (const routePlugin of ROUTE_PLUGINS) app.register(routePlugin, { publicUrl: config.publicUrl });
 
   app.addHook('onListen', async () => services.maintenance.startSchedule());
   app.addHook('onClose', services.maintenance.stopSchedule);

@@ -16,6 +16,7 @@ export const ERROR_STATUSES = Object.freeze({
   last_owner: 409,
   confirmation_required: 409,
   hash_conflict: 409,
+  pdf_not_uploaded: 409,
   invite_expired: 410,
   [REJECTION_CODES.photoPurged]: 410,
   too_large: 413,
@@ -46,4 +47,10 @@ export function createNotFoundError(type, id) {
 
 export function requirePermission(isPermitted, actor, action) {
   if (!isPermitted) throw new ApiError('forbidden', `role ${actor.role} may not ${action}`);
+}
+
+/** Classifies a failure to read a body, such as a disconnect or malformed multipart data, as the client's. */
+export function toBodyError(error) {
+  if (error instanceof ApiError) return error;
+  return new ApiError('invalid_request', `the request body cannot be read: ${error.message}`, { cause: error });
 }

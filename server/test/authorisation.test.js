@@ -22,7 +22,7 @@ const SITE_FIELDS = { line1: '14 Mill Lane', town: 'Harrogate' };
 const server = useTestServer();
 // The clients of one workspace by role, and the records of that workspace.
 const clients = {};
-let customerId, siteId, projectId, photo, report, logo, invite;
+let customerId, siteId, projectId, photo, report, logo, invite, link;
 let removedAdmin;
 let otherOwner;
 
@@ -37,6 +37,10 @@ const WORKSPACE_ROUTES = {
   'GET /photos/{id}/file': () => ({ id: photo.id }),
   'PUT /reports/{id}/pdf': () => ({ id: report.id, body: report.bytes }),
   'GET /reports/{id}/pdf': () => ({ id: report.id }),
+  'POST /reports/{id}/links': () => ({ id: report.id }),
+  'GET /reports/{id}/links': () => ({ id: report.id }),
+  'DELETE /links/{id}': () => ({ id: link.id }),
+  'GET /projects/{id}/export': () => ({ id: projectId }),
   'PUT /logos/{id}': () => ({ id: logo.id, body: logo.bytes }),
   'GET /logos/{id}': () => ({ id: logo.id }),
 };
@@ -50,7 +54,16 @@ const USER_ROUTES = [
   'POST /workspaces',
   'POST /members/{id}/accept',
 ];
-const PUBLIC_ROUTES = ['POST /auth/code', 'POST /auth/verify', 'GET /health', 'GET /openapi.json'];
+const PUBLIC_ROUTES = [
+  'POST /auth/code',
+  'POST /auth/verify',
+  'GET /health',
+  'GET /openapi.json',
+  'GET /verify',
+  'GET /r/{token}',
+  'GET /r/{token}/pdf',
+  'GET /r/{token}/logo',
+];
 
 const workspaceRoutes = Object.keys(WORKSPACE_ROUTES);
 
@@ -73,6 +86,7 @@ beforeAll(async () => {
   projectId = await createProject(owner);
   photo = await createUploadedPhoto(owner);
   report = await createUploadedReport(owner);
+  link = await owner.requestBody('POST', `/reports/${report.id}/links`);
   logo = await createUploadedLogo(owner);
   invite = await inviteMember(owner);
 });
@@ -131,6 +145,7 @@ describe('routes', () => {
     ['PATCH /members/{id}', 'engineer'],
     ['DELETE /members/{id}', 'office'],
     ['DELETE /members/{id}', 'engineer'],
+    ['GET /projects/{id}/export', 'engineer'],
     ['PUT /logos/{id}', 'office'],
     ['PUT /logos/{id}', 'engineer'],
   ])('%s refuses the role %s', async (route, role) => {

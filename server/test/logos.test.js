@@ -36,6 +36,15 @@ describe('/logos/:id', () => {
     expect(headers.get('content-type')).toBe(`image/${format}`);
   });
 
+  it('accepts a PNG whose metadata precedes its pixels by 20 KB', async () => {
+    const bytes = await createNoiseImage()
+      .withExif({ IFD0: { ImageDescription: 'a'.repeat(20_000) } })
+      .png()
+      .toBuffer();
+
+    expect((await uploadLogo({ bytes })).status).toBe(200);
+  });
+
   it('echoes the hash for a repeated upload', async () => {
     const logo = await createUploadedLogo(owner);
 

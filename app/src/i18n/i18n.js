@@ -12,6 +12,7 @@ import { photos } from './en/photos.js';
 import { projects } from './en/projects.js';
 import { reports } from './en/reports.js';
 import { settings } from './en/settings.js';
+import { sharing } from './en/sharing.js';
 import { team } from './en/team.js';
 import { uploads } from './en/uploads.js';
 
@@ -28,6 +29,7 @@ const translation = {
   projects,
   reports,
   settings,
+  sharing,
   team,
   uploads,
 };

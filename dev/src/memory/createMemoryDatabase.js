@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
 import { createAccountRepositories } from './accountRepositories.js';
+import { createEvidenceRepositories } from './evidenceRepositories.js';
 import { createWorkspaceRepositories } from './workspaceRepositories.js';
 
 export function createMemoryDatabase() {
@@ -14,6 +15,7 @@ export function createMemoryDatabase() {
     latestRevisions: new Map(),
     records: new Map(),
     logos: new Map(),
+    reportLinks: new Map(),
     appliedMutations: new Map(),
     blobDeletions: new Map(),
   };
@@ -21,7 +23,11 @@ export function createMemoryDatabase() {
 
   // Arguments and results are copied, as on a database connection, so that a caller cannot change a stored row.
   const repositories = wrapMethods(
-    { ...createAccountRepositories(tables), ...createWorkspaceRepositories(tables) },
+    {
+      ...createAccountRepositories(tables),
+      ...createWorkspaceRepositories(tables),
+      ...createEvidenceRepositories(tables),
+    },
     async (method, args) => structuredClone(method(...structuredClone(args))),
   );
 

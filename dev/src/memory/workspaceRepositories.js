@@ -125,6 +125,6 @@ function insertIfMissing(table, key, row) {
   if (!table.has(key)) table.set(key, row);
 }
 
-function omitSnapshot(record) {
+export function omitSnapshot(record) {
   return Object.fromEntries(Object.entries(record).filter(([field]) => field !== 'snapshot'));
 }

@@ -1,56 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { reportSchema } from '@workmark/domain';
-import {
-  buildCustomer,
-  buildMember,
-  buildPhoto,
-  buildProject,
-  buildReportFields,
-  buildSite,
-  buildWorkspace,
-  DEFAULT_TIMESTAMP,
-} from '@workmark/domain/test/factories.js';
+import { DEFAULT_TIMESTAMP } from '@workmark/domain/test/factories.js';
 import { runConcurrently } from '@workmark/server/test/support/helpers.js';
-import { createEmail } from '@workmark/server/test/support/testClient.js';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { buildRecords, RECORD_TYPES, REMOTE_FILE } from './buildRecords.js';
 import { describeEachDatabase } from './describeEachDatabase.js';
-
-const RECORD_TYPES = ['workspace', 'member', 'customer', 'site', 'project', 'photo', 'report'];
-const REMOTE_FILE = { remoteKey: 'photos/1.jpg', byteCount: 1000, receivedAt: DEFAULT_TIMESTAMP, purgedAt: null };
-const MARKUP = [{ type: 'text', colour: '#DB4446', points: [[1, 2]], text: 'Leak' }];
-
-/** One record of each type, in one workspace. */
-function buildRecords() {
-  const workspace = buildWorkspace();
-  const workspaceId = workspace.id;
-  const customer = buildCustomer({ workspaceId, notes: `O'Neill "😀" \\` });
-  const site = buildSite({ workspaceId, customerId: customer.id, lat: 0.1 + 0.2 });
-  const project = buildProject({ workspaceId, customerId: customer.id, siteId: site.id, reference: 'ÉCOLE-1' });
-  const capture = { projectId: project.id, clockOffsetMs: -31_536_000_000 };
-  const photo = buildPhoto({ capture, annotation: { markup: MARKUP }, remoteFile: REMOTE_FILE });
-  const report = {
-    ...reportSchema.parse(buildReportFields({ projectId: project.id, photoIds: [photo.id], snapshot: { a: [1] } })),
-    id: randomUUID(),
-    workspaceId,
-    version: 3,
-    previousVersion: null,
-    summary: null,
-    signedBy: null,
-    generatedBy: randomUUID(),
-    generatedAt: DEFAULT_TIMESTAMP,
-    pdfRemoteKey: null,
-    pdfReceivedAt: null,
-  };
-  return {
-    workspace,
-    member: buildMember({ workspaceId, email: createEmail() }),
-    customer,
-    site,
-    project,
-    photo,
-    report,
-  };
-}
 
 describeEachDatabase((database) => {
   let records;

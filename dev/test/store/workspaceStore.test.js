@@ -107,6 +107,14 @@ describe('a rejected mutation', () => {
     expect(device.getPhoto(photoId).remoteFile).not.toBeNull();
   });
 
+  it('does not keep a later capture in its project from being queued', async () => {
+    const { device, projectId } = await createRejectedProjectWithPhoto();
+
+    const photoId = await device.capturePhoto(projectId);
+
+    expect(device.getState().uploadTasks.has(photoId)).toBe(true);
+  });
+
   it('keeps a photo that has not uploaded when it is discarded', async () => {
     const { device, store, photoId, mutationIds } = await createRejectedProjectWithPhoto();
 

@@ -50,6 +50,14 @@ export const scenarios = [
     },
   },
   {
+    name: 'sign-in-code-resent',
+    async run({ device, page }) {
+      await requestCode(device, EMAIL);
+      await getButton(page, 'Send a new code').click();
+      await page.getByText('New code sent').waitFor();
+    },
+  },
+  {
     name: 'sign-in-wrong-code',
     async run({ backend, device, page }) {
       await requestCode(device, EMAIL);

@@ -6,14 +6,20 @@ const CODES_BY_STATUS = { 413: 'too_large', 415: 'unsupported_media_type', 429: 
 
 /** Answers every failure as `{ code, message }`. */
 export function handleError(error, request, reply) {
-  const { statusCode, code, message } = toApiError(error);
-  if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
-  else request.log.info({ errorCode: code }, 'request refused');
+  const { statusCode, code, message } = logError(error, request);
 
   // Many clients read the response only after sending the whole body, so the rest of a refused upload is discarded.
   request.raw.unpipe();
   request.raw.resume();
   return reply.code(statusCode).type('application/json').header('cache-control', 'no-store').send({ code, message });
+}
+
+/** Logs `error`, and returns it as an ApiError. */
+export function logError(error, request) {
+  const apiError = toApiError(error);
+  if (apiError.statusCode >= 500) request.log.error({ err: error }, 'request failed');
+  else request.log.info({ errorCode: apiError.code }, 'request refused');
+  return apiError;
 }
 
 export function handleNotFound(request) {

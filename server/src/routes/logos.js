@@ -1,5 +1,5 @@
 import { LIMITS } from '@workmark/domain';
-import { binarySchema, idParamsSchema, storedFileSchema } from './schemas.js';
+import { binarySchema, createBinaryResponse, idParamsSchema, storedFileSchema } from './schemas.js';
 import { acceptRawBodies, receiveRawUpload, sendBlob } from './transfers.js';
 
 export async function registerLogoRoutes(app) {
@@ -24,7 +24,7 @@ export async function registerLogoRoutes(app) {
     schema: {
       summary: 'Download a logo',
       params: idParamsSchema,
-      response: { 200: { content: { 'image/*': { schema: binarySchema } } } },
+      response: createBinaryResponse('image/*'),
     },
     async handler({ membership, params }, reply) {
       return sendBlob(reply, await logos.openLogo(membership.workspaceId, params.id));

@@ -1,9 +1,9 @@
 import multipart from '@fastify/multipart';
 import { captureSchema, idSchema, LIMITS, RENDITION_EDGE_PX } from '@workmark/domain';
 import { z } from 'zod';
-import { ApiError } from '../errors.js';
-import { binarySchema, idParamsSchema, storedFileSchema } from './schemas.js';
-import { requireContentLengthWithin, sendBlob, toBodyError, useStaging } from './transfers.js';
+import { ApiError, toBodyError } from '../errors.js';
+import { binarySchema, createBinaryResponse, idParamsSchema, storedFileSchema } from './schemas.js';
+import { requireContentLengthWithin, sendBlob, useStaging } from './transfers.js';
 
 const MAX_METADATA_BYTES = 16 * 1024;
 const MAX_PART_COUNT = 4;
@@ -43,7 +43,7 @@ export async function registerPhotoRoutes(app) {
       summary: "Download a photo's original, or a JPEG rendition",
       params: idParamsSchema,
       querystring: z.object({ size: z.enum(Object.keys(RENDITION_EDGE_PX)).optional() }),
-      response: { 200: { content: { 'image/*': { schema: binarySchema } } } },
+      response: createBinaryResponse('image/*'),
     },
     async handler({ membership, params, query }, reply) {
       return sendBlob(reply, await photos.openPhoto(membership.workspaceId, params.id, query.size));

@@ -1,5 +1,5 @@
 import { LIMITS } from '@workmark/domain';
-import { binarySchema, idParamsSchema, storedFileSchema } from './schemas.js';
+import { binarySchema, createBinaryResponse, idParamsSchema, storedFileSchema } from './schemas.js';
 import { acceptRawBodies, receiveRawUpload, sendBlob } from './transfers.js';
 
 export async function registerReportRoutes(app) {
@@ -24,7 +24,7 @@ export async function registerReportRoutes(app) {
     schema: {
       summary: "Download a report's PDF",
       params: idParamsSchema,
-      response: { 200: { content: { 'application/pdf': { schema: binarySchema } } } },
+      response: createBinaryResponse('application/pdf'),
     },
     async handler({ membership, params }, reply) {
       return sendBlob(reply, await reports.openPdf(membership.workspaceId, params.id));

@@ -10,6 +10,10 @@ export const binarySchema = z.string().meta({ format: 'binary' });
 export const errorSchema = z.object({ code: z.enum(Object.keys(ERROR_STATUSES)), message: z.string() });
 export const storedFileSchema = z.object({ id: z.guid(), sha256: z.hash('sha256') });
 
+export function createBinaryResponse(contentType) {
+  return { 200: { content: { [contentType]: { schema: binarySchema } } } };
+}
+
 /** A synced record. The domain package defines the fields of each type. */
 export const recordSchema = z.looseObject({ id: z.guid() });
 

@@ -1,4 +1,6 @@
 // Streams request bodies into staged files, and blobs into responses.
+import { sanitiseBaseName } from '@workmark/domain';
+import contentDisposition from 'content-disposition';
 import { ApiError } from '../errors.js';
 
 /** Leaves every request body in the plugin's scope unread, whatever its content type. */
@@ -20,7 +22,7 @@ export async function useStaging(blobs, callback) {
   const stagedFiles = [];
   try {
     return await callback(async (stream, maxBytes) => {
-      const file = await blobs.stageFile(readChunks(stream, maxBytes));
+      const file = await blobs.stageFile(stream, maxBytes);
       stagedFiles.push(file);
       return file;
     });
@@ -35,26 +37,12 @@ export function receiveRawUpload(request, maxBytes, callback) {
   return useStaging(request.server.services.blobs, (stageStream) => callback(() => stageStream(request.raw, maxBytes)));
 }
 
+/** @param {{ type: 'inline' | 'attachment', baseName: string, extension: string }} name `baseName` may be user text. */
+export function setFileName(reply, { type, baseName, extension }) {
+  const fileName = `${sanitiseBaseName(baseName)}.${extension}`;
+  return reply.header('content-disposition', contentDisposition(fileName, { type, fallback: `download.${extension}` }));
+}
+
 export function sendBlob(reply, { stream, byteCount, contentType }) {
   return reply.type(contentType).header('content-length', byteCount).send(stream);
-}
-
-/** Classifies a failure to read a body, such as a disconnect or malformed multipart data, as the client's. */
-export function toBodyError(error) {
-  if (error instanceof ApiError) return error;
-  return new ApiError('invalid_request', `the request body cannot be read: ${error.message}`, { cause: error });
-}
-
-async function* readChunks(stream, maxBytes) {
-  let byteCount = 0;
-  try {
-    // Destroying the request would close the socket before the error response is sent.
-    for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
-      byteCount += chunk.length;
-      if (byteCount > maxBytes) throw new ApiError('too_large', `the file exceeds the limit of ${maxBytes} bytes`);
-      yield chunk;
-    }
-  } catch (error) {
-    throw toBodyError(error);
-  }
 }

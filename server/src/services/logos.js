@@ -14,7 +14,7 @@ export function createLogoService({ database, blobs }) {
     requirePermission(canEditWorkspace(membership), membership, 'upload a logo');
 
     const file = await receiveFile();
-    const extension = await detectImageExtension(file.path);
+    const extension = await detectImageExtension(file.leadingBytes);
     if (!LOGO_EXTENSIONS.includes(extension) || !(await canDecodeImage(file.path))) {
       throw new ApiError('invalid_image', `logo ${logoId} is not a valid PNG or JPEG`);
     }

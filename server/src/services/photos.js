@@ -27,7 +27,7 @@ export function createPhotoService({ database, clock, blobs, renditions }) {
 
     // A repeat writes the same bytes again, which also repairs a blob that a restore lost.
     const remoteKey =
-      photo.remoteFile?.remoteKey ?? getPhotoKey(workspaceId, photo.id, await detectImageExtension(file.path));
+      photo.remoteFile?.remoteKey ?? getPhotoKey(workspaceId, photo.id, await detectImageExtension(file.leadingBytes));
     await blobs.storeFile(remoteKey, file);
     if (photo.remoteFile) return;
 

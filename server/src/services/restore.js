@@ -11,6 +11,7 @@ export function finishRestore({ database, clock }) {
     const databaseEpoch = randomUUID();
     await transaction.epoch.setEpoch(databaseEpoch);
     await transaction.sessions.deleteAllSessions();
+    await transaction.reportLinks.revokeAllLinks(getTimestamp(clock));
     await transaction.signInCodes.deleteIssuedBefore(getTimestamp(clock));
     await restartRetentionPeriods(transaction, getTimestamp(clock));
     return databaseEpoch;

@@ -1,7 +1,7 @@
 // The layout of the blob store. A key ends with the file's extension, which gives its content type.
 import path from 'node:path';
 import { RENDITION_EDGE_PX } from '@workmark/domain';
-import { fileTypeFromFile } from 'file-type';
+import { fileTypeFromBuffer } from 'file-type';
 
 const IMAGE_CONTENT_TYPES = {
   avif: 'image/avif',
@@ -14,10 +14,10 @@ const IMAGE_CONTENT_TYPES = {
 };
 const CONTENT_TYPES = { ...IMAGE_CONTENT_TYPES, pdf: 'application/pdf', bin: 'application/octet-stream' };
 
-/** Returns the extension of the file's image format, or "bin" for any other content. */
-export async function detectImageExtension(filePath) {
+/** Returns the extension of the image format that `leadingBytes` start, or "bin" for any other content. */
+export async function detectImageExtension(leadingBytes) {
   // file-type rejects when a header is truncated, which is one more kind of unknown content.
-  const fileType = await fileTypeFromFile(filePath).catch(() => undefined);
+  const fileType = await fileTypeFromBuffer(leadingBytes).catch(() => undefined);
   return IMAGE_CONTENT_TYPES[fileType?.ext] ? fileType.ext : 'bin';
 }
 

@@ -1,6 +1,8 @@
 import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
+const READ_BUFFER_BYTES = 512 * 1024;
+
 /**
  * @typedef {object} BlobStore
  * @property {string} stagingDirectory Where the files given to `putFile` must be written.
@@ -31,7 +33,7 @@ export async function createDiskBlobStore({ directory }) {
     try {
       const file = await open(getBlobPath(key));
       const { size } = await file.stat();
-      return { stream: file.createReadStream(), byteCount: size };
+      return { stream: file.createReadStream({ highWaterMark: READ_BUFFER_BYTES }), byteCount: size };
     } catch (error) {
       if (error.code === 'ENOENT') return null;
       throw error;

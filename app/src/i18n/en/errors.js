@@ -25,6 +25,7 @@ export const errors = {
     code_invalid: 'That code isn’t right. Check the e-mail and try again.',
     code_expired: 'That code has expired. Ask for a new one.',
     code_voided: 'Too many wrong tries. Ask for a new code.',
+    pdf_not_uploaded: 'This report hasn’t finished uploading. Try again once it has.',
     rate_limited: 'Too many tries for now. Wait a while, then try again.',
     mail_unavailable: 'We couldn’t send the e-mail. Try again in a few minutes.',
     unauthorized: 'You’ve been signed out. Sign in again to carry on.',

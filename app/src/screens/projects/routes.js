@@ -1,3 +1,4 @@
+import EvidenceExportScreen from './EvidenceExportScreen.js';
 import ProjectDetailScreen from './ProjectDetailScreen.js';
 import ProjectFormScreen from './ProjectFormScreen.js';
 import ProjectsScreen from './ProjectsScreen.js';
@@ -6,4 +7,5 @@ export const projectsRoutes = {
   Projects: { component: ProjectsScreen },
   ProjectForm: { component: ProjectFormScreen },
   ProjectDetail: { component: ProjectDetailScreen },
+  EvidenceExport: { component: EvidenceExportScreen },
 };

@@ -4,10 +4,15 @@ import { sanitiseBaseName } from '@workmark/domain';
 const COPY_DIRECTORY = 'shared';
 
 export function createFileSharing({ crypto, files, sharing }) {
-  async function createNamedCopy({ uri, fileName }) {
+  /** An unused cache location whose name is the sanitised `fileName`. */
+  function createNamedUri(fileName) {
     const extensionIndex = fileName.lastIndexOf('.');
     const safeName = sanitiseBaseName(fileName.slice(0, extensionIndex)) + fileName.slice(extensionIndex);
-    const copyUri = files.getCacheUri(`${COPY_DIRECTORY}/${crypto.createUuid()}/${safeName}`);
+    return files.getCacheUri(`${COPY_DIRECTORY}/${crypto.createUuid()}/${safeName}`);
+  }
+
+  async function createNamedCopy({ uri, fileName }) {
+    const copyUri = createNamedUri(fileName);
     await files.copy(uri, copyUri);
     return copyUri;
   }
@@ -31,5 +36,5 @@ export function createFileSharing({ crypto, files, sharing }) {
     return files.removeDirectory(files.getCacheUri(COPY_DIRECTORY));
   }
 
-  return { shareFile, saveFiles, removeCopies };
+  return { createNamedUri, shareFile, saveFiles, removeCopies };
 }

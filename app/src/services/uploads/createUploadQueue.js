@@ -112,6 +112,15 @@ export function createUploadQueue({ platform, api, store, paths, onUploaded }) {
     resume();
   }
 
+  /** Puts a task ahead of the others. Resolves when its attempt ends, or when the queue cannot start it. */
+  async function uploadNow(id) {
+    await store.updateUploadTasks([id], { sequence: -1 });
+    await retry([id]);
+    const isQueued = () => listWaitingTasks().some((task) => task.id === id && task.uploadAttempts === 0);
+    while (activeRuns.size > 0 && isQueued()) await Promise.race(activeRuns.values());
+    await activeRuns.get(id);
+  }
+
   /** Removes a task whose file no longer exists. A task that has its file is kept. */
   async function removeMissingFileTask({ id, localPath }) {
     if (!(await files.exists(paths.getUri(localPath)))) await store.updateUploadTasks([id], null);
@@ -150,5 +159,5 @@ export function createUploadQueue({ platform, api, store, paths, onUploaded }) {
     await waitUntilIdle();
   }
 
-  return { state, retry, removeMissingFileTask, resume, waitUntilIdle, start, stop };
+  return { state, retry, uploadNow, removeMissingFileTask, resume, waitUntilIdle, start, stop };
 }

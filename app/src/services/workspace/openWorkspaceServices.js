@@ -1,11 +1,13 @@
 // Composes the services of one server, user and workspace.
 import { createApiClient } from '../api/createApiClient.js';
 import { ignoreFailure } from '../errors.js';
+import { createEvidenceExportService } from '../files/createEvidenceExportService.js';
 import { createFileSharing } from '../files/createFileSharing.js';
 import { createStorageService } from '../files/createStorageService.js';
 import { createWorkspacePaths } from '../files/workspacePaths.js';
 import { createCaptureService } from '../photos/createCaptureService.js';
 import { createPhotoFiles } from '../photos/createPhotoFiles.js';
+import { createReportLinkService } from '../reports/createReportLinkService.js';
 import { createReportService } from '../reports/createReportService.js';
 import { openWorkspaceStore } from '../store/openWorkspaceStore.js';
 import { summarisePendingWork } from '../store/selectors.js';
@@ -28,6 +30,7 @@ export async function openWorkspaceServices({ platform, scopeId, membership, tok
   const sync = createSyncService({ ...dependencies, photoFiles, onSynced: handleSynced });
   const uploads = createUploadQueue({ ...dependencies, onUploaded: sync.scheduleSync });
   const storage = createStorageService({ ...dependencies, photoFiles });
+  const fileSharing = createFileSharing(platform);
 
   function handleSynced() {
     uploads.resume();
@@ -77,7 +80,9 @@ export async function openWorkspaceServices({ platform, scopeId, membership, tok
     logos,
     storage,
     team: createTeamService({ api, sync }),
-    fileSharing: createFileSharing(platform),
+    fileSharing,
+    evidenceExport: createEvidenceExportService({ ...dependencies, sync, fileSharing }),
+    reportLinks: createReportLinkService({ ...dependencies, sync, uploads }),
     reports: createReportService({ ...dependencies, sync, photoFiles, logos }),
     start,
     stop,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { canDeleteRecords, LIMITS } from '@workmark/domain';
+import { canDeleteRecords, canExportEvidence, LIMITS } from '@workmark/domain';
 import { useTranslation } from 'react-i18next';
 import RecordMenu from '../../../components/records/RecordMenu.js';
 import { useActor } from '../../../hooks/useActor.js';
@@ -21,7 +21,9 @@ export default function ProjectMenu({ project, deletedPhotoCount, onImport, onDe
   const commitWithUndo = useUndoableCommit();
   const { id: projectId, title, archivedAt } = project;
   const { photoCount, reportCount } = useProjectCounts(projectId);
-  const canDelete = canDeleteRecords(actor) && photoCount + reportCount === 0;
+  const isEmpty = photoCount + reportCount === 0;
+  const canDelete = canDeleteRecords(actor) && isEmpty;
+  const canExport = canExportEvidence(actor) && !isEmpty;
 
   function setArchivedAt(value, message) {
     const buildUpdate = (fields) => [{ type: 'project.update', recordId: projectId, fields }];
@@ -75,6 +77,12 @@ export default function ProjectMenu({ project, deletedPhotoCount, onImport, onDe
       label: t('projects.menu.recentlyDeleted'),
       description: t('projects.menu.recentlyDeletedDescription', { count: LIMITS.deletedPhotoRetentionDays }),
       onPress: () => navigation.navigate('RecentlyDeleted', { projectId }),
+    },
+    canExport && {
+      icon: 'download-outline',
+      label: t('sharing.export.title'),
+      description: t('sharing.export.menuDescription'),
+      onPress: () => navigation.navigate('EvidenceExport', { projectId }),
     },
     archivedAt ? unarchiveAction : archiveAction,
     canDelete && {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import { useReportDetails } from '../useReportDetails.js';
 
 export default function ReportMenu({ report, onMakeNewVersion }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [isVisible, setIsVisible] = useState(false);
   const { origin, contents } = useReportDetails(report);
   const identity = joinDetails([
@@ -17,6 +19,12 @@ export default function ReportMenu({ report, onMakeNewVersion }) {
     report.signedBy && t('reports.signedBy', { name: report.signedBy }),
   ]);
   const actions = [
+    {
+      label: t('sharing.links.title'),
+      description: t('sharing.links.menuDescription'),
+      icon: 'link-outline',
+      onPress: () => navigation.navigate('ReportLinks', { reportId: report.id }),
+    },
     {
       label: t('reports.newVersion'),
       description: t('reports.preview.newVersionDescription'),

@@ -1,0 +1,79 @@
+import { expect } from '../../support/fixtures.js';
+import { openExport, openLinks, shareNewLink, startWithReport, verifyFile } from '../../support/proofActions.js';
+import { getButton } from '../../support/reportActions.js';
+
+const ALL_VARIANTS = ['phone', 'tablet', 'narrow', 'largeText'];
+const BRANDING = { accentColour: '#14508C', phone: '0113 496 0123', email: 'office@acme.example' };
+const PHOTOS = [{ stage: 'before' }, { stage: 'after' }, { stage: 'after', isUploaded: false }];
+
+const waitForText = (page, text) => expect(page.getByText(text)).toBeVisible();
+
+async function startWithLink({ device, page, backend }) {
+  await startWithReport(device, { branding: BRANDING });
+  await openLinks(page);
+  return shareNewLink(page, backend);
+}
+
+async function startInExport(device) {
+  await device.startSignedIn({ projects: [{ photos: PHOTOS }] });
+  await openExport(device);
+}
+
+async function runExport({ device, page }, faults, expectedText) {
+  await startInExport(device);
+  await device.setFaults(faults);
+  await getButton(page, 'Export').click();
+  await waitForText(page, expectedText);
+}
+
+export const scenarios = [
+  {
+    name: 'links-list',
+    variants: ALL_VARIANTS,
+    async run(context) {
+      await fetch(`${await startWithLink(context)}/pdf`);
+      await shareNewLink(context.page, context.backend);
+      await waitForText(context.page, /^Opened/);
+    },
+  },
+  {
+    name: 'links-offline',
+    async run({ device, page }) {
+      await startWithReport(device);
+      await device.setSwitches({ isAirplaneMode: true });
+      await openLinks(page);
+      await waitForText(page, 'Links need a connection');
+    },
+  },
+  { name: 'export-start', variants: ALL_VARIANTS, run: ({ device }) => startInExport(device) },
+  { name: 'export-progress', run: (context) => runExport(context, { isLinkSlow: true }, /^[1-9]\d* KB of/) },
+  { name: 'export-error', run: (context) => runExport(context, { isRefusing: true }, /didn’t finish|offline/) },
+  { name: 'export-ready', run: (context) => runExport(context, {}, 'Your export is ready') },
+  {
+    name: 'linkpage-report',
+    variants: ['phone', 'tablet', 'narrow'],
+    run: async (context) => context.page.goto(await startWithLink(context)),
+  },
+  {
+    name: 'linkpage-unavailable',
+    async run({ page, backend }) {
+      // A 404 status is a console error, which fails a scenario.
+      await page.route('**/r/*', async (route) => route.fulfill({ response: await route.fetch(), status: 200 }));
+      await page.goto(`${backend.server.url}/r/unknown-token`);
+    },
+  },
+  {
+    name: 'verify-start',
+    variants: ['phone', 'tablet'],
+    run: ({ page, backend }) => page.goto(`${backend.server.url}/verify`),
+  },
+  {
+    name: 'verify-unchanged',
+    variants: ['phone', 'tablet', 'narrow'],
+    async run(context) {
+      const response = await fetch(`${await startWithLink(context)}/pdf`);
+      await verifyFile(context.page, context.backend, Buffer.from(await response.arrayBuffer()));
+    },
+  },
+  { name: 'verify-unknown', run: ({ page, backend }) => verifyFile(page, backend, Buffer.from('%PDF-1.7')) },
+];

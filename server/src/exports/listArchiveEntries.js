@@ -1,0 +1,39 @@
+import { getDisplayName, sanitiseBaseName, sortPhotos, STAGES } from '@workmark/domain';
+import { extname } from 'node:path';
+import { formatCaptureCsv } from './formatCaptureCsv.js';
+import { formatReadme } from './formatReadme.js';
+
+/** The entries of a project's evidence archive, for `createZipStream`. */
+export function listArchiveEntries({ photos, reports, members, ...context }) {
+  const userNames = new Map(members.map((member) => [member.userId, getDisplayName(member)]));
+  const photoFiles = sortPhotos(photos).map((photo, index) => describePhotoFile(photo, index + 1, userNames));
+  const reportFiles = reports.map(describeReportFile);
+  const storedFiles = [...photoFiles, ...reportFiles].filter((file) => file.remoteKey);
+
+  return [
+    { path: 'README.txt', text: formatReadme({ ...context, photoFiles, reportFiles }) },
+    { path: 'photos.csv', text: formatCaptureCsv(photoFiles) },
+    { path: 'SHA256SUMS', text: storedFiles.map(({ sha256, path }) => `${sha256}  ${path}\n`).join('') },
+    ...storedFiles,
+  ];
+}
+
+function describePhotoFile(photo, number, userNames) {
+  const { capture, annotation, remoteFile } = photo;
+  const stageName = annotation.stage[0].toUpperCase() + annotation.stage.slice(1);
+  const directory = `photos/${STAGES.indexOf(annotation.stage) + 1} ${stageName}`;
+  return {
+    photo,
+    number,
+    stageName,
+    userName: userNames.get(capture.capturedBy) ?? 'Former member',
+    sha256: capture.sha256,
+    remoteKey: remoteFile?.remoteKey,
+    path: remoteFile && `${directory}/${String(number).padStart(4, '0')}${extname(remoteFile.remoteKey)}`,
+  };
+}
+
+function describeReportFile({ version, title, pdfSha256, pdfRemoteKey }) {
+  const path = `reports/${sanitiseBaseName(`Version ${version} ${title}`)}.pdf`;
+  return { version, path, sha256: pdfSha256, remoteKey: pdfRemoteKey };
+}

@@ -1,0 +1,28 @@
+import { canExportEvidence } from '@workmark/domain';
+import { getTimestamp } from '../clock.js';
+import { createNotFoundError, requirePermission } from '../errors.js';
+import { createZipStream } from '../exports/createZipStream.js';
+import { listArchiveEntries } from '../exports/listArchiveEntries.js';
+
+export function createEvidenceExportService({ config, database, clock, blobs }) {
+  /** Returns the project and a stream of its ZIP archive. */
+  async function exportProject(membership, projectId) {
+    requirePermission(canExportEvidence(membership), membership, 'export evidence');
+    const { workspaceId } = membership;
+    const project = await database.records.findRecord(workspaceId, 'project', projectId);
+    if (!project) throw createNotFoundError('project', projectId);
+
+    const entries = listArchiveEntries({
+      project,
+      workspace: await database.records.findRecord(workspaceId, 'workspace', workspaceId),
+      members: await database.members.listMembers(workspaceId),
+      photos: await database.evidence.listProjectPhotos(workspaceId, projectId),
+      reports: await database.evidence.listProjectReports(workspaceId, projectId),
+      exportedAt: getTimestamp(clock),
+      verifyUrl: `${config.publicUrl}/verify`,
+    });
+    return { project, stream: createZipStream(entries, blobs.openBlob) };
+  }
+
+  return { exportProject };
+}
