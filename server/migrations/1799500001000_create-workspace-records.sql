@@ -1,6 +1,8 @@
 -- Up Migration
 
 -- Every synced row has a revision, taken from workspaces.latest_revision while that row is locked.
+-- The revision indexes are partial, although every row matches, so that the planner cannot choose one for a lookup by
+-- id. It otherwise does for a workspace that is newer than its statistics, and scans all of that workspace's rows.
 -- User ids in these tables have no foreign key, because a company keeps its records when an account is deleted.
 
 CREATE TABLE workspaces (
@@ -32,11 +34,11 @@ CREATE TABLE members (
   role text NOT NULL CHECK (role IN ('owner', 'admin', 'office', 'engineer')),
   status text NOT NULL CHECK (status IN ('invited', 'active', 'removed')),
   invited_at timestamptz NOT NULL,
-  PRIMARY KEY (id, workspace_id),
-  UNIQUE (workspace_id, revision),
+  PRIMARY KEY (workspace_id, id),
   UNIQUE (email, workspace_id),
   CHECK (status <> 'active' OR user_id IS NOT NULL)
 );
+CREATE UNIQUE INDEX ON members (workspace_id, revision) WHERE revision > 0;
 
 CREATE TABLE customers (
   workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
@@ -51,9 +53,9 @@ CREATE TABLE customers (
   deleted_at timestamptz,
   updated_at timestamptz NOT NULL,
   field_updated_at jsonb NOT NULL,
-  PRIMARY KEY (id, workspace_id),
-  UNIQUE (workspace_id, revision)
+  PRIMARY KEY (workspace_id, id)
 );
+CREATE UNIQUE INDEX ON customers (workspace_id, revision) WHERE revision > 0;
 
 CREATE TABLE sites (
   workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
@@ -70,10 +72,10 @@ CREATE TABLE sites (
   deleted_at timestamptz,
   updated_at timestamptz NOT NULL,
   field_updated_at jsonb NOT NULL,
-  PRIMARY KEY (id, workspace_id),
-  UNIQUE (workspace_id, revision),
-  FOREIGN KEY (customer_id, workspace_id) REFERENCES customers
+  PRIMARY KEY (workspace_id, id),
+  FOREIGN KEY (workspace_id, customer_id) REFERENCES customers
 );
+CREATE UNIQUE INDEX ON sites (workspace_id, revision) WHERE revision > 0;
 CREATE INDEX ON sites (customer_id, workspace_id);
 
 CREATE TABLE projects (
@@ -97,11 +99,11 @@ CREATE TABLE projects (
   deleted_at timestamptz,
   updated_at timestamptz NOT NULL,
   field_updated_at jsonb NOT NULL,
-  PRIMARY KEY (id, workspace_id),
-  UNIQUE (workspace_id, revision),
-  FOREIGN KEY (customer_id, workspace_id) REFERENCES customers,
-  FOREIGN KEY (site_id, workspace_id) REFERENCES sites
+  PRIMARY KEY (workspace_id, id),
+  FOREIGN KEY (workspace_id, customer_id) REFERENCES customers,
+  FOREIGN KEY (workspace_id, site_id) REFERENCES sites
 );
+CREATE UNIQUE INDEX ON projects (workspace_id, revision) WHERE revision > 0;
 CREATE UNIQUE INDEX ON projects (reference_key, workspace_id) WHERE deleted_at IS NULL;
 CREATE INDEX ON projects (customer_id, workspace_id);
 CREATE INDEX ON projects (site_id, workspace_id);
@@ -148,13 +150,13 @@ CREATE TABLE photos (
   received_at timestamptz,
   purged_at timestamptz,
 
-  PRIMARY KEY (id, workspace_id),
-  UNIQUE (workspace_id, revision),
-  FOREIGN KEY (capture_project_id, workspace_id) REFERENCES projects,
-  FOREIGN KEY (project_id, workspace_id) REFERENCES projects,
+  PRIMARY KEY (workspace_id, id),
+  FOREIGN KEY (workspace_id, capture_project_id) REFERENCES projects,
+  FOREIGN KEY (workspace_id, project_id) REFERENCES projects,
   CHECK (num_nulls(remote_key, byte_count, received_at) IN (0, 3)),
   CHECK (purged_at IS NULL OR (deleted_at IS NOT NULL AND remote_key IS NOT NULL))
 );
+CREATE UNIQUE INDEX ON photos (workspace_id, revision) WHERE revision > 0;
 CREATE INDEX ON photos (project_id, workspace_id);
 CREATE INDEX ON photos (capture_project_id, workspace_id);
 CREATE INDEX ON photos (deleted_at) WHERE deleted_at IS NOT NULL AND purged_at IS NULL;
@@ -202,12 +204,12 @@ CREATE TABLE reports (
   pdf_received_at timestamptz,
   generated_by uuid NOT NULL,
   generated_at timestamptz NOT NULL,
-  PRIMARY KEY (id, workspace_id),
-  UNIQUE (workspace_id, revision),
+  PRIMARY KEY (workspace_id, id),
   UNIQUE (project_id, workspace_id, version),
-  FOREIGN KEY (project_id, workspace_id) REFERENCES projects,
+  FOREIGN KEY (workspace_id, project_id) REFERENCES projects,
   CHECK ((pdf_remote_key IS NULL) = (pdf_received_at IS NULL))
 );
+CREATE UNIQUE INDEX ON reports (workspace_id, revision) WHERE revision > 0;
 
 -- The only permitted update records the arrival of the PDF, once.
 CREATE FUNCTION refuse_report_update() RETURNS trigger LANGUAGE plpgsql AS $$
