@@ -4,33 +4,40 @@ import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
+import { finished } from 'node:stream/promises';
 import { getAgeMs, HOUR_MS } from '../clock.js';
-import { ApiError } from '../errors.js';
+import { ApiError, toBodyError } from '../errors.js';
 import { getContentType } from '../storage/blobKeys.js';
 
-const WRITE_BUFFER_BYTES = 256 * 1024;
+// The sample size that file-type recommends for detecting a format.
+const LEADING_BYTE_COUNT = 4100;
 const ABANDONED_UPLOAD_AGE_MS = HOUR_MS;
 // An upload or rendition that was in progress at the first deletion can write the blob again, so it is deleted twice.
 const DELETION_REPEAT_DELAY_MS = HOUR_MS;
 
 export function createBlobService({ database, blobStore, clock }) {
-  /** Writes the async iterable `chunks` to a staged file. The caller must pass the result to `discardFile`. */
-  async function stageFile(chunks) {
-    const file = { path: path.join(blobStore.stagingDirectory, randomUUID()), byteCount: 0 };
+  /** Writes the stream `source` to a staged file. The caller must pass the result to `discardFile`. */
+  async function stageFile(source, maxBytes = Infinity) {
+    const file = { path: path.join(blobStore.stagingDirectory, randomUUID()), byteCount: 0, leadingBytes: Buffer.of() };
+    const output = createWriteStream(file.path);
     const hash = createHash('sha256');
 
-    async function* inspectChunks() {
-      for await (const chunk of chunks) {
-        file.byteCount += chunk.length;
-        hash.update(chunk);
-        yield chunk;
+    function inspectChunk(chunk) {
+      if (file.byteCount < LEADING_BYTE_COUNT) {
+        file.leadingBytes = Buffer.concat([file.leadingBytes, chunk.subarray(0, LEADING_BYTE_COUNT - file.byteCount)]);
       }
+      hash.update(chunk);
+      file.byteCount += chunk.length;
+      if (file.byteCount > maxBytes) output.destroy(new ApiError('too_large', `the file exceeds ${maxBytes} bytes`));
     }
 
+    // Not pipeline(), which on failure destroys the request and so closes the socket before the error response.
+    source.on('data', inspectChunk).pipe(output);
+    finished(source).catch((error) => output.destroy(toBodyError(error)));
     try {
-      await pipeline(inspectChunks, createWriteStream(file.path, { highWaterMark: WRITE_BUFFER_BYTES }));
+      await finished(output);
     } catch (error) {
+      source.off('data', inspectChunk);
       await discardFile(file);
       rethrowStorageError(error);
     }

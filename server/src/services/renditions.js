@@ -47,7 +47,7 @@ export function createRenditionService({ blobs, logger }) {
   }
 
   async function storeBytes(key, bytes) {
-    const file = await blobs.stageFile([bytes]);
+    const file = await blobs.stageFile(Readable.from(bytes));
     await blobs.storeFile(key, file).finally(() => blobs.discardFile(file));
   }
 
