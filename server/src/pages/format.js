@@ -10,9 +10,9 @@ export function formatUtcTime(timestamp) {
 }
 
 export function formatCount(count, noun) {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+  return `${count}\u00A0${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function formatMegabytes(byteCount) {
-  return `${Math.max(0.1, byteCount / 2 ** 20).toFixed(1)} MB`;
+  return `${Math.max(0.1, byteCount / 2 ** 20).toFixed(1)}\u00A0MB`;
 }

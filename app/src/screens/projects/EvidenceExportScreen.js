@@ -39,7 +39,7 @@ function EvidenceExport({ projectId }) {
 
   return (
     <>
-      <ScrollColumn bottomOffset={0} className="gap-4">
+      <ScrollColumn bottomOffset={0} className="gap-4 pt-3">
         <FormIntroduction title={t('sharing.export.headline')} message={t('sharing.export.explanation')} />
         <ExportStatus run={run} byteCount={byteCount} isOffline={isOffline} />
         {missingCount > 0 && (
