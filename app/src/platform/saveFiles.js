@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { joinFileUri } from './fileUris.js';
 
 const CANCELLATION_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
+const EXTENSION_PATTERN = /(\.[^.]*)?$/;
 
 async function pickDirectory() {
   try {
@@ -14,23 +15,41 @@ async function pickDirectory() {
   }
 }
 
-async function copyToFileDirectory(file, directory) {
-  const baseName = file.name.slice(0, file.name.length - file.extension.length);
-  let destination = new File(joinFileUri(directory.uri, file.name));
-  for (let copyNumber = 1; destination.exists; copyNumber += 1) {
-    destination = new File(joinFileUri(directory.uri, `${baseName} (${copyNumber})${file.extension}`));
-  }
-  await file.copy(destination);
+/** `Report.pdf` in `directory` for `copyNumber` 0, then `Report (1).pdf`. */
+function getNumberedFile(directory, fileName, copyNumber) {
+  const name = copyNumber === 0 ? fileName : fileName.replace(EXTENSION_PATTERN, ` (${copyNumber})$&`);
+  return new File(joinFileUri(directory.uri, name));
 }
 
-// A content:// directory has no child paths, and only its provider can choose a free name.
-async function copyToContentDirectory(file, directory) {
+async function copyToFileDirectory(file, directory) {
+  for (let copyNumber = 0; ; copyNumber += 1) {
+    const destination = getNumberedFile(directory, file.name, copyNumber);
+    if (!destination.exists) return file.copy(destination);
+  }
+}
+
+/** Resolves to false when `directory` already holds a file of that name. */
+async function copyUnlessNameIsTaken(file, directory) {
   try {
     await file.copy(directory);
+    return true;
   } catch (error) {
-    if (error.code !== 'ERR_DESTINATION_ALREADY_EXISTS') throw error;
-    const bytes = await file.bytes();
-    directory.createFile(file.name, file.type).write(bytes);
+    if (error.code === 'ERR_DESTINATION_ALREADY_EXISTS') return false;
+    throw error;
+  }
+}
+
+// A content:// directory has no child paths, and the streaming copy into one always uses the source's name.
+async function copyToContentDirectory(file, directory) {
+  const { uri: originalUri, name: originalName, parentDirectory } = file;
+  let copyNumber = 0;
+  try {
+    while (!(await copyUnlessNameIsTaken(file, directory))) {
+      copyNumber += 1;
+      await file.move(getNumberedFile(parentDirectory, originalName, copyNumber));
+    }
+  } finally {
+    if (file.name !== originalName) await file.move(new File(originalUri));
   }
 }
 

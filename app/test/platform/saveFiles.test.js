@@ -24,26 +24,28 @@ it.each(['ios', 'android'])('has copied the file to the picked directory when it
   expect(readText(`${pickedDirectory.uri}Report.pdf`)).toBe('new');
 });
 
-it('numbers the copy when the name is taken on iOS', async () => {
-  createTextFile(`${pickedDirectory.uri}Report.pdf`, 'old');
+describe.each(['ios', 'android'])('when the name is taken on %s', (os) => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', os);
+    createTextFile(`${pickedDirectory.uri}Report.pdf`, 'old');
+    // The in-memory mock rejects without the native error code.
+    if (os === 'android') File.prototype.copy.mockRejectedValueOnce(createCodedError('ERR_DESTINATION_ALREADY_EXISTS'));
+  });
 
-  await saveFiles([sourceUri]);
+  it('numbers the copy before its extension', async () => {
+    await saveFiles([sourceUri]);
 
-  expect(pickedDirectory.list().map((file) => [file.name, file.textSync()])).toEqual([
-    ['Report.pdf', 'old'],
-    ['Report (1).pdf', 'new'],
-  ]);
-});
+    expect(pickedDirectory.list().map((file) => [file.name, file.textSync()])).toEqual([
+      ['Report.pdf', 'old'],
+      ['Report (1).pdf', 'new'],
+    ]);
+  });
 
-it('writes to the file that the provider creates when the name is taken on Android', async () => {
-  const providerFile = new File(pickedDirectory, 'document-42');
-  jest.replaceProperty(Platform, 'OS', 'android');
-  File.prototype.copy.mockRejectedValue(createCodedError('ERR_DESTINATION_ALREADY_EXISTS'));
-  jest.spyOn(pickedDirectory, 'createFile').mockReturnValue(providerFile);
+  it('leaves the source at its uri', async () => {
+    await saveFiles([sourceUri]);
 
-  await saveFiles([sourceUri]);
-
-  expect(providerFile.textSync()).toBe('new');
+    expect(readText(sourceUri)).toBe('new');
+  });
 });
 
 it.each(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'])('returns cancelled for %s', async (code) => {
