@@ -52,6 +52,8 @@ function CameraPreview({ ref, style, flash, isTorchOn, zoom, onReady, onError })
       flash={flash}
       enableTorch={isTorchOn}
       zoom={zoom}
+      // Android's own shutter animation turns the whole window white, on top of the viewfinder's blink.
+      animateShutter={false}
       responsiveOrientationWhenOrientationLocked
       onCameraReady={handleCameraReady}
       onMountError={({ message }) => onError(new Error(message))}

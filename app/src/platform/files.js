@@ -4,6 +4,10 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { getEncodedPath, joinFileUri } from './fileUris.js';
 
+// Each read of Paths.document or Paths.cache creates a native object, and every photo tile asks for a URI as it renders.
+const DOCUMENT_DIRECTORY_URI = Paths.document.uri;
+const CACHE_DIRECTORY_URI = Paths.cache.uri;
+
 /** Returns the File at `uri` after creating its parent directory, which no native write does. */
 export function prepareDestination(uri) {
   new Directory(uri, '..').create({ intermediates: true, idempotent: true });
@@ -61,8 +65,8 @@ async function excludeFromBackup(uri) {
 }
 
 export const files = {
-  getDocumentUri: (relativePath) => joinFileUri(Paths.document.uri, relativePath),
-  getCacheUri: (relativePath) => joinFileUri(Paths.cache.uri, relativePath),
+  getDocumentUri: (relativePath) => joinFileUri(DOCUMENT_DIRECTORY_URI, relativePath),
+  getCacheUri: (relativePath) => joinFileUri(CACHE_DIRECTORY_URI, relativePath),
   exists: async (uri) => new File(uri).exists,
   getByteCount: async (uri) => getExistingFile(uri).size,
   readBytes: (uri) => new File(uri).bytes(),

@@ -111,3 +111,9 @@ it('reports a mount failure as an Error', () => {
 
   expect(onError).toHaveBeenCalledWith(new Error('Camera is in use'));
 });
+
+it('turns off the native shutter animation', () => {
+  renderCamera();
+
+  expect(getCameraView().props.animateShutter).toBe(false);
+});
