@@ -128,6 +128,10 @@ export default [
           selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]',
           message: 'The app has no web branch. dev/preview passes browser stand-ins through the platform.',
         },
+        {
+          selector: 'JSXElement[openingElement.name.name=/View$|^Pressable$/] > JSXExpressionContainer > Literal',
+          message: 'React Native renders a string only inside Text.',
+        },
       ],
     },
   },
