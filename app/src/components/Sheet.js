@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT } from '../constants/theme.js';
 import { SheetContext } from '../context/SheetContext.js';
 import { useLayout } from '../hooks/useLayout.js';
+import { useSheetQueue } from '../hooks/useSheetQueue.js';
 import { useTheme } from '../hooks/useTheme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
@@ -31,6 +33,7 @@ export default function Sheet({ isVisible, onClose, title, footer, isScrollable 
   const { scheme, isDark } = useTheme();
   const { isTablet, width, height } = useLayout();
   const insets = useSafeAreaInsets();
+  const { isFirst } = useSheetQueue(isVisible);
   const [dismissal, setDismissal] = useState(null);
   const bottomPadding = { paddingBottom: isTablet ? LAYOUT.gutter : Math.max(insets.bottom, LAYOUT.gutter) };
   const isScrollViewLast = isScrollable && !footer;
@@ -46,11 +49,14 @@ export default function Sheet({ isVisible, onClose, title, footer, isScrollable 
     dismissal.action?.();
   }
 
+  // `onModalHide` runs before iOS has dismissed the view controller, and only iOS has `onDismiss`.
+  const hiddenEventProps = Platform.OS === 'ios' ? { onDismiss: handleHidden } : { onModalHide: handleHidden };
+
   return (
     <Modal
-      isVisible={isVisible && !dismissal}
+      isVisible={isVisible && isFirst && !dismissal}
       onBackButtonPress={handleCancel}
-      onModalHide={handleHidden}
+      {...hiddenEventProps}
       animationIn={isTablet ? 'fadeIn' : 'slideInUp'}
       animationOut={isTablet ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={SHOW_DURATION_MS}
@@ -64,43 +70,46 @@ export default function Sheet({ isVisible, onClose, title, footer, isScrollable 
       navigationBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.frame,
-          { justifyContent: isTablet ? 'center' : 'flex-end', paddingTop: insets.top + LAYOUT.gutter },
-        ]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={handleCancel} style={StyleSheet.absoluteFill} />
-        <ThemeScope scheme={scheme} className="w-full max-w-form shrink">
-          <SheetContext.Provider value={closeSheet}>
-            <View
-              onAccessibilityEscape={handleCancel}
-              className={`shrink border-border bg-page ${isTablet ? 'mb-gutter rounded-sheet border' : 'rounded-t-sheet border-t'}`}
-              style={isScrollViewLast ? undefined : bottomPadding}
-            >
-              <View className="flex-row items-center gap-3 px-gutter pb-2 pt-3.5">
-                <AppText role="heading" variant="title" numberOfLines={3} className="flex-1">
-                  {title}
-                </AppText>
-                <IconButton icon="close" label={t('common.close')} onPress={handleCancel} className="self-start" />
+      {/* An Android modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.frame,
+            { justifyContent: isTablet ? 'center' : 'flex-end', paddingTop: insets.top + LAYOUT.gutter },
+          ]}
+        >
+          <Pressable aria-hidden tabIndex={-1} onPress={handleCancel} style={StyleSheet.absoluteFill} />
+          <ThemeScope scheme={scheme} className="w-full max-w-form shrink">
+            <SheetContext.Provider value={closeSheet}>
+              <View
+                onAccessibilityEscape={handleCancel}
+                className={`shrink border-border bg-page ${isTablet ? 'mb-gutter rounded-sheet border' : 'rounded-t-sheet border-t'}`}
+                style={isScrollViewLast ? undefined : bottomPadding}
+              >
+                <View className="flex-row items-center gap-3 px-gutter pb-2 pt-3.5">
+                  <AppText role="heading" variant="title" numberOfLines={3} className="flex-1">
+                    {title}
+                  </AppText>
+                  <IconButton icon="close" label={t('common.close')} onPress={handleCancel} className="self-start" />
+                </View>
+                {isScrollable ? (
+                  <ScrollView
+                    alwaysBounceVertical={false}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={[styles.content, isScrollViewLast && bottomPadding]}
+                  >
+                    {children}
+                  </ScrollView>
+                ) : (
+                  children
+                )}
+                {footer && <View className="px-gutter pt-4">{footer}</View>}
               </View>
-              {isScrollable ? (
-                <ScrollView
-                  alwaysBounceVertical={false}
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={[styles.content, isScrollViewLast && bottomPadding]}
-                >
-                  {children}
-                </ScrollView>
-              ) : (
-                children
-              )}
-              {footer && <View className="px-gutter pt-4">{footer}</View>}
-            </View>
-          </SheetContext.Provider>
-        </ThemeScope>
-      </KeyboardAvoidingView>
+            </SheetContext.Provider>
+          </ThemeScope>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

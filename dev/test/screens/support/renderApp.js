@@ -3,7 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, configure, render, screen } from '@testing-library/react-native';
 import App from '@workmark/app/App.js';
-import { Dimensions, View } from 'react-native';
+import { Dimensions, Modal, View } from 'react-native';
 import { createDeviceDriver } from '../../../src/testing/createDeviceDriver.js';
 import { createFakeViews } from './createFakeViews.js';
 
@@ -22,6 +22,11 @@ configure({ asyncUtilTimeout: 30_000 });
 View.prototype.componentDidMount = function reportLayout() {
   const { width, height } = Dimensions.get('window');
   this.props.onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, width, height } } });
+};
+
+// iOS calls onDismiss once a modal has left the screen, and React Native's mock does not.
+Modal.prototype.componentDidUpdate = function reportDismissal(previousProps) {
+  if (previousProps.visible && !this.props.visible) this.props.onDismiss();
 };
 
 beforeAll(async () => {

@@ -1,8 +1,7 @@
 import { brandingSchema, colourSchema } from '@workmark/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 import Button from '../../../components/Button.js';
 import FormField from '../../../components/FormField.js';
@@ -31,8 +30,7 @@ function ColourForm({ initialColour, onSelect }) {
   const handlePick = ({ hex }) => setValue('accentColour', hex.toUpperCase(), { shouldValidate: true });
 
   return (
-    // An Android modal is a window of its own, outside the app's gesture root.
-    <GestureHandlerRootView style={styles.column}>
+    <View style={styles.column}>
       <ColorPicker
         value={typedColour ?? initialColour}
         onCompleteJS={handlePick}
@@ -55,7 +53,7 @@ function ColourForm({ initialColour, onSelect }) {
         onSubmitEditing={handleUseColour}
       />
       <Button label={t('branding.useColour')} onPress={handleUseColour} />
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
