@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useTheme } from '../hooks/useTheme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
@@ -13,6 +14,7 @@ export default function Banner({
   className = '',
 }) {
   const { colours } = useTheme();
+  useAnnouncement(tone === 'danger' ? title : null);
   return (
     <View
       role="alert"

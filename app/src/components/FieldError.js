@@ -1,9 +1,11 @@
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import AppText from './AppText.js';
 
 export default function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="meta" tone="danger-ink">
+    <AppText role="alert" variant="meta" tone="danger-ink">
       {message}
     </AppText>
   );
