@@ -3,13 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import ConfirmProvider from '../components/ConfirmProvider.js';
 import { TABS } from '../constants/tabs.js';
-import { useLayout } from '../hooks/useLayout.js';
 import { useTheme } from '../hooks/useTheme.js';
+import { useScreenOrientation } from './useScreenOrientation.js';
 
 const Stack = createNativeStackNavigator();
 
-// Android's threshold for a large screen.
-const MIN_ROTATING_EDGE = 600;
 const TAB_OPTIONS = { animation: 'none', gestureEnabled: false };
 
 function getRouteOptions(name, options) {
@@ -21,12 +19,12 @@ function getRouteOptions(name, options) {
 export default function StackNavigator({ routes, initialRoutes }) {
   const { t } = useTranslation();
   const { colours, isDark } = useTheme();
-  const { width, height } = useLayout();
+  const orientation = useScreenOrientation();
   const screenOptions = {
     title: t('common.appName'),
     headerShown: false,
     contentStyle: { backgroundColor: colours.page },
-    orientation: Math.min(width, height) >= MIN_ROTATING_EDGE ? 'default' : 'portrait_up',
+    orientation,
   };
 
   return (
