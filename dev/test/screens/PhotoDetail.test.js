@@ -104,6 +104,17 @@ it('moves the compare divider with a screen reader action', async () => {
   expect(slider).toHaveAccessibilityValue({ now: 60 });
 });
 
+it('shows the small rendition offline when the large one was never downloaded', async () => {
+  await device.syncAll();
+  const colleague = await createMemberDevice(device);
+  await colleague.getServices().photoFiles.prefetchImages(await colleague.listPhotos(params.projectId), 'small');
+  colleague.controls.setAirplaneMode(true);
+
+  await renderPhoto(colleague);
+
+  expect(await screen.findByRole('img', { name: 'Before photo' })).toBeOnTheScreen();
+});
+
 it('returns to a deleted photo on Undo', async () => {
   await device.capturePhoto(params.projectId, { stage: 'during' });
   await renderPhoto();

@@ -7,6 +7,7 @@ import AppText from '../AppText.js';
 import Button from '../Button.js';
 import Icon from '../Icon.js';
 import MarkupOverlay from './MarkupOverlay.js';
+import { useLargePhotoUri } from './useLargePhotoUri.js';
 
 const PLACEHOLDER_ICONS = { waiting: 'time-outline', unavailable: 'cloud-offline-outline', purged: 'trash-outline' };
 
@@ -31,15 +32,15 @@ function Placeholder({ status, isDetailed, onRetry }) {
   );
 }
 
-/** A photo, or a project summary's cover, with its markup. `style` gives its size; by default it fills its parent. */
-export default function PhotoImage({
+function Rendition({
   photo,
-  size = 'small',
+  image,
+  isDetailed,
   contentFit = 'cover',
   showMarkup = true,
   style = StyleSheet.absoluteFill,
 }) {
-  const { uri, status, reload } = usePhotoUri(photo, size);
+  const { uri, status, reload } = image;
   return (
     <View
       aria-busy={status === 'loading'}
@@ -60,8 +61,26 @@ export default function PhotoImage({
           )}
         </>
       ) : (
-        <Placeholder status={status} isDetailed={size !== 'small'} onRetry={reload} />
+        <Placeholder status={status} isDetailed={isDetailed} onRetry={reload} />
       )}
     </View>
   );
+}
+
+function SmallRendition(props) {
+  const image = usePhotoUri(props.photo, 'small');
+  return <Rendition image={image} {...props} />;
+}
+
+function LargeRendition(props) {
+  const image = useLargePhotoUri(props.photo);
+  return <Rendition image={image} isDetailed {...props} />;
+}
+
+/**
+ * A photo, or a project summary's cover, with its markup. `size` is the rendition, 'small' or 'large'.
+ * The other props are `photo`, `contentFit`, `showMarkup` and `style`; by default it fills its parent.
+ */
+export default function PhotoImage({ size = 'small', ...props }) {
+  return size === 'small' ? <SmallRendition {...props} /> : <LargeRendition {...props} />;
 }

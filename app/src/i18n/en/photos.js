@@ -37,7 +37,7 @@ export const photos = {
   actions: {
     title: 'Photo actions',
     share: 'Share photo',
-    shareDescription: 'A clean copy, without its location or markup',
+    shareDescription: 'A copy without location or markup',
     delete: 'Delete photo',
   },
   deletion: {

@@ -7,6 +7,7 @@ import MarkupOverlay from '../../../components/photos/MarkupOverlay.js';
 import OverlayLabel from '../../../components/photos/OverlayLabel.js';
 import PhotoFrame from '../../../components/photos/PhotoFrame.js';
 import PhotoImage from '../../../components/photos/PhotoImage.js';
+import { useLargePhotoUri } from '../../../components/photos/useLargePhotoUri.js';
 import { usePhotoUri } from '../../../hooks/usePhotoUri.js';
 import { getPhotoTitle } from '../getPhotoTitle.js';
 
@@ -57,6 +58,7 @@ function OriginalImage({ photo, onStatusChange }) {
 /** Shows the large rendition, and loads the original over it only while the user is zoomed in. */
 export default function ZoomablePhoto({ photo, showMarkup, isZoomed, onZoomChange }) {
   const { t } = useTranslation();
+  const hasImage = useLargePhotoUri(photo).status === 'ready';
   const zoomRef = useRef(null);
   const [originalStatus, setOriginalStatus] = useState(null);
   const statusKey = isZoomed && ORIGINAL_STATUS_KEYS[originalStatus];
@@ -66,6 +68,7 @@ export default function ZoomablePhoto({ photo, showMarkup, isZoomed, onZoomChang
     if (zoomRef.current) onZoomChange(zoomRef.current.getState().scale > 1);
   }
 
+  if (!hasImage) return <PhotoImage photo={photo} size="large" />;
   return (
     <>
       <Backdrop photo={photo} />
