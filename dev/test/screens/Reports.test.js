@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCapture, buildReportFields } from '@workmark/domain/test/factories.js';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createReport } from '../../src/reports/reportActions.js';
 import { createMemberDevice, createOwnerDevice, renderApp } from './support/renderApp.js';
 import { fillFields, findButton, pressButton } from './support/userActions.js';
@@ -74,6 +75,18 @@ describe('Report Builder', () => {
     await pressButton('Add signature');
 
     expect(await screen.findByText('Sign in the box to continue')).toBeOnTheScreen();
+  });
+
+  it('accepts a signature that is drawn with a native pan gesture', async () => {
+    await openBuilder(await createProjectWithPhotos());
+    await pressButton(/^Customer sign-off/);
+    await fillFields({ 'Customer’s name': 'Jane Sample' });
+
+    const strokeEvents = [20, 60, 100, 140].map((y) => ({ x: 50, y }));
+    act(() => fireGestureHandler(getByGestureTestId('signature-stroke'), strokeEvents));
+    await pressButton('Add signature');
+
+    expect(await screen.findByText('Signed by Jane Sample')).toBeOnTheScreen();
   });
 
   it('explains a full disk, and keeps the summary', async () => {

@@ -26,9 +26,11 @@ export default function PhotoPickerSheet({ photos, selectedPhotos, error, onChan
     <View className="-mt-1 items-center gap-2">
       <FieldError message={error} />
       {!error && (
-        <AppText variant="meta" tone="secondary" aria-live="polite">
-          {t('reports.photos.selectedCount', { selectedCount: selectedIds.size, count: photos.length })}
-        </AppText>
+        <View aria-live="polite">
+          <AppText variant="meta" tone="secondary">
+            {t('reports.photos.selectedCount', { selectedCount: selectedIds.size, count: photos.length })}
+          </AppText>
+        </View>
       )}
       <SheetButton label={t('common.done')} className="self-stretch" />
     </View>

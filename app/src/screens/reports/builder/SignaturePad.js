@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import AppText from '../../../components/AppText.js';
 import { convertToSignaturePoint, SIGNATURE_SIZE } from '../../../reports/signature.js';
 import SignatureDrawing from './SignatureDrawing.js';
@@ -12,54 +13,51 @@ export default function SignaturePad({ strokes, hasError, onAddStroke }) {
   const { t } = useTranslation();
   const [padWidth, setPadWidth] = useState(SIGNATURE_SIZE.width);
   const [activeStroke, setActiveStroke] = useState(null);
-  const gestureRef = useRef(null);
+  const pointsRef = useRef([]);
 
-  function handleStart(event) {
-    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
-    // Later positions come from `pageX`: on Android, `locationX` changes origin once the finger leaves the view.
-    gestureRef.current = { originX: pageX - locationX, originY: pageY - locationY, points: [] };
-    handleMove(event);
-    // Returning true stops the enclosing native scroll view from taking over the gesture.
-    return true;
+  function extendStroke(event) {
+    pointsRef.current = [...pointsRef.current, convertToSignaturePoint(event, padWidth)];
+    setActiveStroke(pointsRef.current);
   }
 
-  function handleMove({ nativeEvent: { pageX, pageY } }) {
-    const gesture = gestureRef.current;
-    const point = convertToSignaturePoint({ x: pageX - gesture.originX, y: pageY - gesture.originY }, padWidth);
-    gesture.points = [...gesture.points, point];
-    setActiveStroke(gesture.points);
-  }
-
-  function handleEnd() {
-    onAddStroke(gestureRef.current.points);
+  function finishStroke() {
+    if (pointsRef.current.length > 0) onAddStroke(pointsRef.current);
+    pointsRef.current = [];
     setActiveStroke(null);
   }
 
+  // A native gesture, because on iOS the sheet's scroll view takes vertical strokes from a JavaScript responder.
+  const strokeGesture = Gesture.Pan()
+    .withTestId('signature-stroke')
+    .runOnJS(true)
+    .minDistance(1)
+    .maxPointers(1)
+    .onBegin(extendStroke)
+    .onUpdate(extendStroke)
+    .onFinalize(finishStroke);
+
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('reports.signOff.signature')}
-      accessibilityHint={t('reports.signOff.signHere')}
-      onLayout={({ nativeEvent }) => setPadWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={handleStart}
-      onResponderMove={handleMove}
-      onResponderRelease={handleEnd}
-      onResponderTerminate={handleEnd}
-      className={`w-full overflow-hidden rounded-input border-2 bg-paper ${hasError ? 'border-danger-ink' : 'border-border'}`}
-      style={PAD_STYLE}
-    >
-      <View className="absolute inset-x-5 bottom-2.5 gap-2">
-        <View className="h-px bg-paper-secondary opacity-40" />
-        <AppText variant="meta" tone="paper-secondary" selectable={false} className="text-center">
-          {t('reports.signOff.signHere')}
-        </AppText>
+    <GestureDetector gesture={strokeGesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('reports.signOff.signature')}
+        accessibilityHint={t('reports.signOff.signHere')}
+        onLayout={({ nativeEvent }) => setPadWidth(nativeEvent.layout.width)}
+        collapsable={false}
+        className={`w-full overflow-hidden rounded-input border-2 bg-paper ${hasError ? 'border-danger-ink' : 'border-border'}`}
+        style={PAD_STYLE}
+      >
+        <View className="absolute inset-x-5 bottom-2.5 gap-2">
+          <View className="h-px bg-paper-secondary opacity-40" />
+          <AppText variant="meta" tone="paper-secondary" selectable={false} className="text-center">
+            {t('reports.signOff.signHere')}
+          </AppText>
+        </View>
+        <View className="absolute inset-0">
+          <SignatureDrawing strokes={activeStroke ? [...strokes, activeStroke] : strokes} />
+        </View>
       </View>
-      <View className="absolute inset-0">
-        <SignatureDrawing strokes={activeStroke ? [...strokes, activeStroke] : strokes} />
-      </View>
-    </View>
+    </GestureDetector>
   );
 }

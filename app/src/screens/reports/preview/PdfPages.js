@@ -33,8 +33,8 @@ export default function PdfPages({ uri }) {
       <PdfViewer uri={uri} onLoad={setPageCount} onPageChange={setPageNumber} onError={setError} />
       <View className="h-16 items-center justify-center">
         {pageCount !== null && (
-          <View className="rounded-full bg-ink px-3.5 py-[7px]">
-            <AppText variant="caption" tone="page" aria-live="polite">
+          <View aria-live="polite" className="rounded-full bg-ink px-3.5 py-[7px]">
+            <AppText variant="caption" tone="page">
               {t('reports.preview.pageNumber', { pageNumber, pageCount })}
             </AppText>
           </View>
