@@ -9,7 +9,6 @@ import StageHeading from './StageHeading.js';
 
 const MIN_COLUMN_COUNT = 3;
 const MIN_COLUMN_WIDTH = 150;
-const CONTENT_STYLE = { paddingBottom: LAYOUT.gutter };
 
 function PhotoRow({ item: { stage, startIndex, photos }, columnCount, selectedIds, ...tileProps }) {
   const { t } = useTranslation();
@@ -38,6 +37,7 @@ function PhotoRow({ item: { stage, startIndex, photos }, columnCount, selectedId
 
 /**
  * A virtualised grid of `photos` by stage that fills its parent. `header` scrolls with it.
+ * `bottomOffset` clears the home bar when nothing is under the grid.
  * The Set `selectedIds` shows ticks. With `onSelectionChange` a press toggles a photo instead of calling `onPressPhoto`.
  */
 export default function PhotoGrid({
@@ -48,6 +48,7 @@ export default function PhotoGrid({
   onSelectionChange,
   header,
   emptyState,
+  bottomOffset = 0,
 }) {
   const [columnCount, setColumnCount] = useState(MIN_COLUMN_COUNT);
   const items = useMemo(() => buildGridItems(photos, columnCount), [photos, columnCount]);
@@ -100,7 +101,7 @@ export default function PhotoGrid({
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={CONTENT_STYLE}
+        contentContainerStyle={{ paddingBottom: bottomOffset + LAYOUT.gutter }}
       />
     </View>
   );
