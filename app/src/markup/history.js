@@ -1,7 +1,9 @@
 // Immutable undo history: every version of the shape list, and the index of the current one.
 
+/** Starts as if `shapes` had just been drawn in order, so that undo also removes shapes that were saved earlier. */
 export function createHistory(shapes) {
-  return { versions: [shapes], index: 0 };
+  const earlierVersions = shapes.map((_, shapeCount) => shapes.slice(0, shapeCount));
+  return { versions: [...earlierVersions, shapes], index: shapes.length };
 }
 
 export function getCurrentShapes({ versions, index }) {

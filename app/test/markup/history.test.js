@@ -19,8 +19,12 @@ describe('markup history', () => {
     expect(getCurrentShapes(redoChange(undoChange(history)))).toEqual(['saved', 'arrow']);
   });
 
-  it('stops undoing at the initial shapes', () => {
-    expect(getCurrentShapes(undoChange(undoChange(history)))).toEqual(['saved']);
+  it('removes the last saved shape on undo', () => {
+    expect(getCurrentShapes(undoChange(createHistory(['first', 'second'])))).toEqual(['first']);
+  });
+
+  it('stops undoing when no shape is left', () => {
+    expect(getCurrentShapes(undoChange(createHistory([])))).toEqual([]);
   });
 
   it('has nothing to redo after a new change', () => {

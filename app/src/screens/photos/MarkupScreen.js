@@ -32,7 +32,7 @@ function MarkupEditor({ photo }) {
   const { runAction, isRunning } = useAsyncAction();
   const isImageReady = useLargePhotoUri(photo).status === 'ready';
   const editor = useMarkupEditor(photo.annotation.markup);
-  const { allowLeave } = useDiscardGuard(editor.canUndo);
+  const { allowLeave } = useDiscardGuard(editor.isDirty);
   const [tool, setTool] = useState('arrow');
   const [colour, setColour] = useState(MARKUP_COLOURS.red);
   const [textPoint, setTextPoint] = useState(null);
@@ -43,7 +43,7 @@ function MarkupEditor({ photo }) {
   }
 
   async function saveMarkup() {
-    if (editor.canUndo) {
+    if (editor.isDirty) {
       const markup = hasShapes ? editor.shapes : null;
       await store.commit([{ type: 'annotation.update', recordId: photo.id, fields: { markup } }]);
       showToast({ message: t('markup.saved') });

@@ -19,7 +19,8 @@ function getLimitMessage(shapes) {
 
 /** The shapes being edited, with undo and redo. `limitMessage` explains a refused shape until the next change. */
 export function useMarkupEditor(savedMarkup) {
-  const [history, setHistory] = useState(() => createHistory(savedMarkup ?? []));
+  const [initialShapes] = useState(savedMarkup ?? []);
+  const [history, setHistory] = useState(() => createHistory(initialShapes));
   const [isLimitReached, setIsLimitReached] = useState(false);
   const shapes = getCurrentShapes(history);
 
@@ -43,6 +44,7 @@ export function useMarkupEditor(savedMarkup) {
 
   return {
     shapes,
+    isDirty: shapes !== initialShapes,
     limitMessage: isLimitReached ? getLimitMessage(shapes) : null,
     canUndo: canUndo(history),
     canRedo: canRedo(history),
