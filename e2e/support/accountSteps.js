@@ -83,6 +83,19 @@ export async function createRejectedFooterEdit(device, footer) {
   return company;
 }
 
+/** Rejects new photos as a server would that has lost their project in a restore. Ends on Uploads. */
+export async function createRejectedPhotos(device, photoCount) {
+  await device.startSignedIn({ projects: [{ title: 'Kitchen rewire' }, { title: 'Loft lights' }] });
+  await takePhotosOffline(device, photoCount);
+  await device.page.evaluate(() => {
+    const { store } = window.preview.services.session.state.getState().workspaceServices;
+    const results = store.state.getState().outbox.map(({ id }) => ({ id, status: 'rejected', code: 'not_found' }));
+    return store.storePushResults(results);
+  });
+  await device.setSwitches({ isAirplaneMode: false });
+  await openSettingsRow(device.page, 'Uploads');
+}
+
 export async function inviteToSecondCompany(backend, email) {
   const otherOwner = await backend.signIn({ email: 'dana@northgate.example' });
   await otherOwner.request('POST', '/workspaces', { name: 'Northgate Heating' });

@@ -50,6 +50,26 @@ describe("a colleague's photo", () => {
   });
 });
 
+describe('prefetchImages', () => {
+  it('continues after a photo that the server cannot decode', async () => {
+    const owner = await createOwner();
+    const projectId = await owner.createProject();
+    const picture = await owner.controls.takePicture();
+    await owner.getPlatform().files.writeBytes(picture.uri, Buffer.from('not a JPEG'));
+    await owner
+      .getServices()
+      .captures.saveCapture({ projectId, picture, capturedAtMs: 0, annotation: { stage: 'before' } });
+    const photoId = await owner.capturePhoto(projectId);
+    await owner.syncAll();
+    const office = await createMember(owner, { role: 'office' });
+    const { photoFiles } = office.getServices();
+
+    await photoFiles.prefetchImages(await office.listPhotos(projectId), 'small');
+
+    expect(photoFiles.getCachedImageUri(photoId, 'small')).not.toBeNull();
+  });
+});
+
 describe('freeUpSpace', () => {
   it('removes only the originals that the server has confirmed', async () => {
     const device = await createOwner();
@@ -74,6 +94,22 @@ describe('the logo', () => {
     const engineer = await createMember(owner);
 
     expect(await getShownLogoUri(engineer)).toContain(logoKey);
+  });
+
+  it('can be removed from the queue by an admin who was demoted before it uploaded', async () => {
+    const owner = await createOwner();
+    const admin = await createMember(owner, { role: 'admin' });
+    const { sync, uploads } = admin.getServices();
+    await uploads.stop();
+    const logoKey = await saveNewLogo(admin);
+    await sync.syncNow();
+    await owner.getServices().team.changeRole(admin.getSession().state.getState().memberships[0].id, 'engineer');
+    uploads.start();
+    await uploads.waitUntilIdle();
+
+    await uploads.removeTask(admin.getState().uploadTasks.get(logoKey));
+
+    expect(admin.getState().uploadTasks.size).toBe(0);
   });
 
   it('serves until its replacement has been uploaded', async () => {

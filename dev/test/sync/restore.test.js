@@ -67,6 +67,24 @@ describe('after the server is restored from a backup', () => {
     expect(await downloadHash(`/photos/${photoId}/file`)).toBe(capture.sha256);
   });
 
+  it('re-sends a lost original that the device kept over a sign-out', async () => {
+    await server.createBackup();
+    const photoId = await owner.capturePhoto(projectId);
+    const [{ capture }] = await owner.listPhotos(projectId);
+    await owner.getServices().sync.syncNow();
+    await owner.getServices().uploads.waitUntilIdle();
+    owner.controls.setAirplaneMode(true);
+    await owner.createCustomer();
+    await owner.getSession().signOut();
+    await server.restoreBackup();
+    owner.controls.setAirplaneMode(false);
+
+    await owner.signIn(OWNER_EMAIL);
+    await owner.syncAll();
+
+    expect(await downloadHash(`/photos/${photoId}/file`)).toBe(capture.sha256);
+  });
+
   it('does not upload an original that the backup holds', async () => {
     await owner.capturePhoto(projectId);
     await owner.syncAll();

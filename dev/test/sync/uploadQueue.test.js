@@ -1,9 +1,16 @@
-import { DAY_MS } from '@workmark/domain';
+import { DAY_MS, LIMITS } from '@workmark/domain';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { waitUntil } from '../support/setUpDevices.js';
 import { commitReport } from './support/commitReport.js';
 import { getSortedHashes, hashServerFile, hashServerOriginals } from './support/serverState.js';
-import { capturePhotos, getPendingWork, getUploadTask, scheduleKill, setUpSyncTest } from './support/setUpSyncTest.js';
+import {
+  capturePhotos,
+  getPendingWork,
+  getUploadTask,
+  scheduleKill,
+  setUpSyncTest,
+  takeUnsavedPicture,
+} from './support/setUpSyncTest.js';
 
 const MINUTE_MS = 60_000;
 
@@ -51,6 +58,31 @@ it('fails the task of a missing file and uploads the rest', async () => {
 
   expect(getUploadTask(device, missingPhoto.id)).toMatchObject({ uploadState: 'failed', errorCode: 'file_missing' });
   expect(otherPhotos.map(({ id }) => device.getPhoto(id).remoteFile)).not.toContain(null);
+});
+
+describe('a photo above the size limit', () => {
+  async function uploadOversizedPhoto() {
+    const { device, projectId } = await createScenario();
+    const { uri, saveCapture } = await takeUnsavedPicture(device, projectId);
+    await device.getPlatform().files.writeBytes(uri, Buffer.alloc(LIMITS.photoBytes + 1));
+    const photoId = await saveCapture();
+    await device.syncAll();
+    return { device, task: getUploadTask(device, photoId) };
+  }
+
+  it('fails at its first attempt', async () => {
+    const { task } = await uploadOversizedPhoto();
+
+    expect(task).toMatchObject({ uploadState: 'failed', uploadAttempts: 1, errorCode: 'too_large' });
+  });
+
+  it('cannot be removed from the queue', async () => {
+    const { device, task } = await uploadOversizedPhoto();
+
+    await device.getServices().uploads.removeTask(task);
+
+    expect(getPendingWork(device).photoCount).toBe(1);
+  });
 });
 
 it('uploads queued photos after the documents directory moves', async () => {

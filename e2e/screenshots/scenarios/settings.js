@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import {
   createLogoFile,
   createRejectedFooterEdit,
+  createRejectedPhotos,
   getButton,
   getTextbox,
   INVALID_IMAGE_FILE,
@@ -213,6 +214,14 @@ export const scenarios = [
       await createRejectedFooterEdit(device, 'Acme Electrical Ltd · All work guaranteed for 12 months');
       await getButton(page, /not accepted/).click();
       await getButton(page, 'Discard').waitFor();
+    },
+  },
+  {
+    name: 'uploads-rejected-photos',
+    async run({ device, page }) {
+      await createRejectedPhotos(device, 2);
+      await getButton(page, /not accepted/).click();
+      await getButton(page, 'Move them to another project').waitFor();
     },
   },
   {

@@ -14,6 +14,7 @@ export const uploads = {
   savePhotosHint: 'Copies of the ones that haven’t uploaded',
   photosSaved: 'Photos saved',
   connection: {
+    diskFull: 'Uploads are paused',
     offline: {
       title: 'You’re offline',
       idle: 'Carry on working. Anything new will upload when you have signal.',
@@ -35,9 +36,13 @@ export const uploads = {
   nextTry: 'Next try {{time}}',
   retryLabel: 'Retry {{title}}',
   changesHint: 'Jobs, captions and other edits',
-  missingFile: {
+  draftsHint: 'Not saved on this phone yet',
+  remove: {
     title: 'Remove this upload?',
-    message: 'Its file is no longer on this phone, so it can never upload.',
+    reasons: {
+      file_missing: 'Its file is no longer on this phone, so it can never upload.',
+      forbidden: 'Your role no longer lets you change the logo. Ask an owner to add it again.',
+    },
   },
   rejected: {
     summary: '{{change}} not accepted',
@@ -45,6 +50,7 @@ export const uploads = {
     related_other: 'With {{count}} related changes',
     title: 'Change not accepted',
     photosKept: 'Photos are never discarded. They stay on this phone until they upload.',
+    movePhotos: 'Move them to another project',
     discardTitle: 'Discard this change?',
     discardMessage: 'What you entered will be removed from this phone. No photo is deleted.',
     blank: 'Cleared',

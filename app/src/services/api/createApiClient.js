@@ -7,6 +7,18 @@ const REQUEST_TIMEOUT_MS = 30_000;
 // `fetch` reports no upload progress, so a large JSON body gets the time that it needs at 64 kbit/s.
 const MIN_UPLOAD_BYTES_PER_MS = 8;
 
+// The native download exposes no error body. Any other status is from a proxy, and counts as a connection error.
+const DOWNLOAD_ERROR_CODES = {
+  401: 'unauthorized',
+  403: 'forbidden',
+  404: 'not_found',
+  410: 'not_found',
+  422: 'invalid_image',
+  429: 'rate_limited',
+  500: 'internal_error',
+  503: 'internal_error',
+};
+
 /**
  * @param {object} options
  * @param {string} [options.token] The session token. A client never outlives its token.
@@ -64,7 +76,9 @@ export function createApiClient({ platform, token, workspaceId, signal: clientSi
     const temporaryUri = files.getCacheUri(`downloads/${crypto.createUuid()}`);
     try {
       const { status } = await runTransfer(transfers.download, { ...options, uri: temporaryUri });
-      if (status >= 300) throw new AppError(getDownloadErrorCode(status), `GET ${options.path} returned ${status}`);
+      if (status >= 300) {
+        throw new AppError(DOWNLOAD_ERROR_CODES[status] ?? 'network', `GET ${options.path} returned ${status}`);
+      }
       if (!(await isValid(temporaryUri))) {
         throw new AppError('invalid_response', `GET ${options.path} returned unexpected content`);
       }
@@ -85,9 +99,4 @@ export function createApiClient({ platform, token, workspaceId, signal: clientSi
   }
 
   return { request, uploadFile, downloadFile, downloadImage };
-}
-
-// The native download exposes no error body.
-function getDownloadErrorCode(status) {
-  return { 403: 'forbidden', 404: 'not_found', 410: 'not_found', 429: 'rate_limited' }[status] ?? 'invalid_response';
 }

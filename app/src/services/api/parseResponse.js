@@ -6,6 +6,7 @@ export function parseResponse({ status, body }) {
   const json = parseJson(body);
   if (status < 300 && json !== null) return json;
   if (typeof json?.code === 'string') throw new AppError(json.code, json.message);
+  if (status === 413) throw new AppError('too_large', 'a reverse proxy refused the size of the request body');
   // A reverse proxy answers 5xx without our error body when the server behind it is down.
   throw new AppError(status >= 500 ? 'network' : 'invalid_response', `HTTP ${status} response is not from the API`);
 }

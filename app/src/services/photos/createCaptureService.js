@@ -4,52 +4,17 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../errors.js';
 import { createUploadTask } from '../uploads/uploadTasks.js';
+import { getUnsavedPictureUri, listUnsavedPictures } from './unsavedPictures.js';
 
 export function createCaptureService({ platform, store, paths, photoFiles }) {
   const { clock, crypto, device, files } = platform;
   const state = createStore(() => ({ unsavedCount: 0 }));
   // Hashing holds a whole photo in memory, so captures are saved one at a time.
   const runExclusively = pLimit(1);
-  // Also holds a draft that a full disk kept from being stored.
-  const unsavedDrafts = new Map(store.state.getState().captureDrafts);
+  const runImport = pLimit(1);
+  const getDrafts = () => store.state.getState().captureDrafts;
 
-  async function moveOutOfCache(draft, uri) {
-    // iOS moves the cache directory in an app update.
-    const cacheUri = draft.cacheUri.replace(draft.cacheDirectoryUri, files.getCacheUri(''));
-    if (await files.exists(cacheUri)) await files.move(cacheUri, uri);
-    if (await files.exists(uri)) return;
-    unsavedDrafts.delete(draft.id);
-    await store.updateCaptureDrafts({ remove: [draft] });
-    throw new AppError('file_missing', `picture ${cacheUri} of photo ${draft.id} does not exist`);
-  }
-
-  async function completeCapture(draft) {
-    const { id, annotation } = draft;
-    const uri = paths.getPhotoUri(id, 'original');
-    unsavedDrafts.set(id, draft);
-    try {
-      // The picture moves even when a full disk refuses the draft, because a full disk is when the cache is purged.
-      await store.updateCaptureDrafts({ put: [draft] }).finally(() => moveOutOfCache(draft, uri));
-      const capture = { ...draft.capture, sha256: await crypto.hashFile(uri) };
-      const byteCount = await files.getByteCount(uri);
-      const uploadTasks = [createUploadTask({ id, kind: 'photo', sha256: capture.sha256, byteCount, capture })];
-      await store.commit([{ type: 'photo.create', recordId: id, fields: { capture, annotation } }], { uploadTasks });
-      unsavedDrafts.delete(id);
-    } finally {
-      state.setState({ unsavedCount: unsavedDrafts.size });
-    }
-    photoFiles.createRenditionsInBackground(id);
-    return id;
-  }
-
-  /**
-   * Resolves to the photo's id once it is stored durably. On failure the shot is kept for `resumeCaptures`.
-   *
-   * @param {{ uri: string, widthPx: number, heightPx: number }} shot.picture A file in the cache, which is moved.
-   * @param {{ status: string, fix: object | null }} [shot.location] The latest fix at `capturedAtMs`.
-   */
-  function saveCapture({ projectId, picture, capturedAtMs, source = 'camera', location, annotation }) {
-    const id = crypto.createUuid();
+  function createDraft(id, { projectId, picture, capturedAtMs, source = 'camera', location, annotation }) {
     const capture = {
       id,
       projectId,
@@ -62,22 +27,84 @@ export function createCaptureService({ platform, store, paths, photoFiles }) {
       widthPx: picture.widthPx,
       heightPx: picture.heightPx,
     };
-    const draft = { id, cacheUri: picture.uri, cacheDirectoryUri: files.getCacheUri(''), capture, annotation };
-    return runExclusively(completeCapture, draft);
+    return { id, cacheUri: picture.uri, cacheDirectoryUri: files.getCacheUri(''), capture, annotation };
+  }
+
+  async function moveIfPresent(fromUri, toUri) {
+    if (fromUri !== toUri && (await files.exists(fromUri))) await files.move(fromUri, toUri);
+  }
+
+  /** Stores the draft, then moves its picture to `uri`. */
+  async function storePicture(draft, uri) {
+    // iOS moves the cache directory in an app update.
+    const cacheUri = draft.cacheUri.replace(draft.cacheDirectoryUri, files.getCacheUri(''));
+    const unsavedUri = getUnsavedPictureUri(paths, draft);
+    try {
+      await store.putCaptureDraft(draft);
+    } catch (error) {
+      // A full disk is also when the system purges the cache.
+      await moveIfPresent(cacheUri, unsavedUri);
+      throw error;
+    }
+    await moveIfPresent(cacheUri, uri);
+    await moveIfPresent(unsavedUri, uri);
+    if (await files.exists(uri)) return;
+    await store.removeCaptureDraft(draft);
+    throw new AppError('file_missing', `picture ${cacheUri} of photo ${draft.id} does not exist`);
+  }
+
+  async function completeCapture(draft) {
+    const { id, annotation } = draft;
+    const uri = paths.getPhotoUri(id, 'original');
+    try {
+      await storePicture(draft, uri);
+      const capture = { ...draft.capture, sha256: await crypto.hashFile(uri) };
+      const byteCount = await files.getByteCount(uri);
+      const uploadTasks = [createUploadTask({ id, kind: 'photo', sha256: capture.sha256, byteCount, capture })];
+      await store.commit([{ type: 'photo.create', recordId: id, fields: { capture, annotation } }], { uploadTasks });
+    } finally {
+      state.setState({ unsavedCount: getDrafts().size });
+    }
+    photoFiles.createRenditionsInBackground(id);
+    return id;
+  }
+
+  /**
+   * Resolves to the photo's id once it is stored durably. On failure the shot is kept for `resumeCaptures`.
+   *
+   * @param {{ uri: string, widthPx: number, heightPx: number }} shot.picture A file in the cache, which is moved.
+   * @param {{ stage: string }} shot.annotation
+   * @param {{ status: string, fix: object | null }} [shot.location] The latest fix at `shot.capturedAtMs`.
+   */
+  function saveCapture(shot) {
+    return runExclusively(completeCapture, createDraft(crypto.createUuid(), shot));
+  }
+
+  async function listUnfinishedDrafts() {
+    const drafts = new Map(getDrafts());
+    for (const { id, shot } of await listUnsavedPictures(files, paths)) {
+      if (!drafts.has(id)) drafts.set(id, createDraft(id, shot));
+    }
+    return drafts.values();
   }
 
   /** Never rejects: resolves to the error of each capture that failed again. */
   function resumeCaptures() {
     return runExclusively(async () => {
       const errors = [];
-      for (const draft of [...unsavedDrafts.values()]) {
+      for (const draft of await listUnfinishedDrafts()) {
         await completeCapture(draft).catch((error) => errors.push(error));
       }
       return errors;
-    });
+    }).catch((error) => [error]);
   }
 
-  return { state, saveCapture, resumeCaptures };
+  /** Waits for the imports and captures in progress, and retries the unsaved ones. */
+  function finishCaptures() {
+    return runImport(resumeCaptures);
+  }
+
+  return { state, saveCapture, runImport, resumeCaptures, finishCaptures };
 }
 
 function buildLocationFields(location, capturedAtMs) {

@@ -28,11 +28,16 @@ export async function takeInterruptedImport({ platform, store }) {
 
 /**
  * Imports `images` sequentially, to bound decoder memory. A failed image does not stop the others.
+ * A session that ends meanwhile waits for the import.
  *
  * @param {{ projectId: string, images: object[], onProgress: (processedCount: number) => void }} request
  * @returns {Promise<{ photoIds: string[], failures: { index: number, fileName: string | null, code: string }[] }>}
  */
-export async function importPhotos({ platform, captures }, { projectId, images, onProgress }) {
+export function importPhotos(services, request) {
+  return services.captures.runImport(importImages, services, request);
+}
+
+async function importImages({ platform, captures }, { projectId, images, onProgress }) {
   const photoIds = [];
   const failures = [];
   for (const [index, { uri, fileName }] of images.entries()) {

@@ -1,6 +1,7 @@
 // The session's actions for creating, joining, switching and leaving workspaces.
 import { createFileSharing } from '../files/createFileSharing.js';
 import { createWorkspacePaths } from '../files/workspacePaths.js';
+import { listOriginalUris } from '../photos/unsavedPictures.js';
 
 export function createMembershipActions({ platform, state, request, getLifecycle }) {
   /** Stores and publishes the account fields that `getFields(account)` resolves to. */
@@ -20,15 +21,24 @@ export function createMembershipActions({ platform, state, request, getLifecycle
     return changeAccount(getFields, stateFields);
   }
 
-  async function createWorkspace(name) {
+  // An earlier attempt may have created the workspace and lost its response.
+  async function findOrCreateOwnership(name) {
+    const { memberships } = await request('GET', '/me');
+    const ownerships = memberships.filter(({ role, status }) => role === 'owner' && status === 'active');
+    const ownership = ownerships.find(({ workspaceName }) => workspaceName === name);
+    if (ownership) return ownership;
     const { workspace, member } = await request('POST', '/workspaces', { name });
-    await activateMembership({ ...member, workspaceName: workspace.name }, { isNewWorkspace: true });
+    return { ...member, workspaceName: workspace.name };
+  }
+
+  async function createWorkspace(name) {
+    await activateMembership(await findOrCreateOwnership(name), { isNewWorkspace: true });
   }
 
   async function acceptInvite(memberId) {
-    const invite = state.getState().memberships.find(({ id }) => id === memberId);
-    await request('POST', `/members/${memberId}/accept`);
-    await activateMembership({ ...invite, status: 'active', userId: state.getState().user.id });
+    const { workspaceName } = state.getState().memberships.find(({ id }) => id === memberId);
+    const member = await request('POST', `/members/${memberId}/accept`);
+    await activateMembership({ ...member, workspaceName });
   }
 
   async function declineInvite(memberId) {
@@ -55,14 +65,13 @@ export function createMembershipActions({ platform, state, request, getLifecycle
     });
   }
 
-  // A released workspace keeps only the originals that the server has not confirmed.
   async function saveRetainedPhotos(workspaceId) {
     const { removalNotice, retainedWork } = state.getState();
     const { scopeId, workspaceName } = [removalNotice, ...retainedWork].find(
       (work) => work?.workspaceId === workspaceId,
     );
-    const originals = await createWorkspacePaths(platform.files, scopeId).listStoredFiles('photo');
-    const namedFiles = originals.map(({ uri }, index) => ({ uri, fileName: `${workspaceName} ${index + 1}.jpg` }));
+    const uris = await listOriginalUris(platform.files, createWorkspacePaths(platform.files, scopeId));
+    const namedFiles = uris.map((uri, index) => ({ uri, fileName: `${workspaceName} ${index + 1}.jpg` }));
     return createFileSharing(platform).saveFiles(namedFiles);
   }
 

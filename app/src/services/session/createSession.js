@@ -61,20 +61,20 @@ export function createSession(platform) {
     const { token, joinedMemberId, ...profile } = await request('POST', '/auth/verify', { email, code });
     const welcomeMembership = profile.memberships.find(({ id }) => id === joinedMemberId) ?? null;
     await lifecycle.runExclusively(async () => {
-      await lifecycle.accountStorage.storeToken(token);
-      const accountFields = { expiredEmail: null, removalNotice: null };
-      await lifecycle.storeProfile(profile, { accountFields, stateFields: { welcomeMembership } });
+      await lifecycle.accountStorage.storeSession(token, profile);
+      await lifecycle.storeProfile(profile, { welcomeMembership });
     });
   }
 
   /** Deletes the local data except pending work, and all local data of the workspaces in `deletedWorkspaceIds`. */
   function endSession(deletedWorkspaceIds) {
-    const { pool } = lifecycle;
+    const { accountStorage, pool } = lifecycle;
     return lifecycle.endSession(async () => {
       for (const membership of pool.listMemberships()) {
         if (deletedWorkspaceIds.includes(membership.workspaceId)) await pool.deleteWorkspace(membership);
         else await pool.releaseWorkspace(membership);
       }
+      await accountStorage.clearUser();
     });
   }
 

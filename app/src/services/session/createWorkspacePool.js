@@ -1,5 +1,7 @@
 // The running workspaces of the signed-in user, and the register of workspaces that have data on this device.
 // A workspace keeps running after the user switches to another, so its uploads finish.
+import { listOriginalUris } from '../photos/unsavedPictures.js';
+import { summarisePendingWork } from '../store/selectors.js';
 import { openWorkspaceServices } from '../workspace/openWorkspaceServices.js';
 import { createScopeId } from './openAccountStorage.js';
 
@@ -16,7 +18,6 @@ export function createWorkspacePool({ platform, accountStorage, onAuthError }) {
 
   async function createEntry(membership) {
     const { email, workspaceId } = membership;
-    // By e-mail, because a user's id changes when a server restore loses the user.
     const scopeId = await createScopeId(platform, email, workspaceId);
     const token = accountStorage.getToken();
     const handleAuthError = (error) => onAuthError(error, { token, workspaceId });
@@ -33,7 +34,9 @@ export function createWorkspacePool({ platform, accountStorage, onAuthError }) {
   async function startWorkspace(membership) {
     if (!entries.has(membership.workspaceId)) {
       const entry = await createEntry(membership);
-      await setLocalWorkspace(entry.scopeId, { membership, retainedWork: null });
+      const local = accountStorage.getAccount().localWorkspaces.find(({ scopeId }) => scopeId === entry.scopeId);
+      // A registered workspace starts without a write, which would fail on a full disk.
+      if (!local || local.retainedWork) await setLocalWorkspace(entry.scopeId, { membership, retainedWork: null });
       entries.set(membership.workspaceId, entry);
       entry.services.start();
     }
@@ -47,20 +50,29 @@ export function createWorkspacePool({ platform, accountStorage, onAuthError }) {
     return entry;
   }
 
+  async function countRetainedWork({ paths, store }) {
+    const { changeCount, rejectedCount } = summarisePendingWork(store.state.getState());
+    const originalUris = await listOriginalUris(platform.files, paths);
+    return { photoCount: originalUris.length, changeCount: changeCount + rejectedCount };
+  }
+
   /** Stops the workspace and deletes its local data, except pending work. Resolves to a summary of that work. */
   async function releaseWorkspace(membership) {
     const { scopeId, services } = await takeStoppedEntry(membership);
     const { id: workspaceId, name: workspaceName } = services.store.state.getState().workspace;
-    const pendingWork = await services.deleteConfirmedData();
-    const retainedWork = {
-      workspaceId,
-      workspaceName,
-      scopeId,
-      photoCount: pendingWork?.photoCount ?? 0,
-      changeCount: pendingWork ? pendingWork.changeCount + pendingWork.rejectedCount : 0,
-    };
-    await setLocalWorkspace(scopeId, pendingWork && { membership, retainedWork });
+    const { hasPendingWork } = summarisePendingWork(services.store.state.getState());
+    await (hasPendingWork ? services.deleteConfirmedData() : services.deleteLocalData());
+    const retainedWork = { workspaceId, workspaceName, scopeId, ...(await countRetainedWork(services)) };
+    await setLocalWorkspace(scopeId, hasPendingWork ? { membership, retainedWork } : null);
     return retainedWork;
+  }
+
+  /** Stops a workspace that the server no longer lists. After a restore this may be its only copy, so all of it stays. */
+  async function retainWorkspace(membership) {
+    const { scopeId, services } = await takeStoppedEntry(membership);
+    const { id: workspaceId, name: workspaceName } = services.store.state.getState().workspace;
+    const retainedWork = { workspaceId, workspaceName, scopeId, ...(await countRetainedWork(services)) };
+    await setLocalWorkspace(scopeId, { membership, retainedWork });
   }
 
   /** Stops the workspace and deletes all of its local data, for a workspace that its user has deleted. */
@@ -87,5 +99,14 @@ export function createWorkspacePool({ platform, accountStorage, onAuthError }) {
     return entries.get(workspaceId)?.membership;
   }
 
-  return { startWorkspace, releaseWorkspace, deleteWorkspace, stopAll, listMemberships, listServices, getMembership };
+  return {
+    startWorkspace,
+    releaseWorkspace,
+    retainWorkspace,
+    deleteWorkspace,
+    stopAll,
+    listMemberships,
+    listServices,
+    getMembership,
+  };
 }

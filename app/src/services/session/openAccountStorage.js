@@ -6,10 +6,10 @@ const ACCOUNT_KEY = 'account';
 const SCOPE_ID_LENGTH = 24;
 
 const INITIAL_ACCOUNT = {
+  // Stays when the session expires, so a user without a token means an expired session.
   user: null,
   memberships: [],
   activeWorkspaceId: null,
-  expiredEmail: null,
   removalNotice: null,
   // `{ scopeId, membership, retainedWork }` for each workspace that has data on this device, of any user.
   localWorkspaces: [],
@@ -38,16 +38,23 @@ export async function openAccountStorage(platform) {
     account = nextAccount;
   }
 
-  async function storeToken(nextToken) {
-    await secureStore.setItem(tokenKey, nextToken);
-    token = nextToken;
-  }
-
-  async function clearSession(fields) {
-    await updateAccount({ user: null, memberships: [], ...fields });
+  // Writes nothing to the database, so a session can end on a full disk.
+  async function clearToken() {
     token = null;
     await ignoreFailure(secureStore.removeItem(tokenKey));
   }
 
-  return { getAccount: () => account, getToken: () => token, updateAccount, storeToken, clearSession };
+  // In this order no failure leaves one user's token stored with another user's workspaces.
+  async function storeSession(nextToken, { user, memberships }) {
+    await clearToken();
+    await updateAccount({ user, memberships, removalNotice: null });
+    await secureStore.setItem(tokenKey, nextToken);
+    token = nextToken;
+  }
+
+  function clearUser(fields) {
+    return updateAccount({ user: null, memberships: [], ...fields });
+  }
+
+  return { getAccount: () => account, getToken: () => token, updateAccount, storeSession, clearToken, clearUser };
 }

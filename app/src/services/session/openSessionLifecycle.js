@@ -41,9 +41,9 @@ export async function openSessionLifecycle({ platform, state }) {
 
   /** Starts the active workspace, publishes the stored account with `stateFields`, then starts the other workspaces. */
   async function publishAccount(stateFields) {
-    const { user, memberships, activeWorkspaceId, expiredEmail, removalNotice } = getAccount();
+    const { user, memberships, activeWorkspaceId, removalNotice } = getAccount();
     if (!user || !getToken()) {
-      state.setState({ ...SIGNED_OUT_STATE, expiredEmail: user?.email ?? expiredEmail, removalNotice });
+      state.setState({ ...SIGNED_OUT_STATE, expiredEmail: user?.email ?? null, removalNotice });
       return;
     }
     const activeMemberships = memberships.filter(({ status }) => status === 'active');
@@ -56,34 +56,40 @@ export async function openSessionLifecycle({ platform, state }) {
       .filter((local) => local.retainedWork && !findMembership(local.membership.workspaceId))
       .map((local) => local.retainedWork);
     const status = membership ? 'ready' : 'needsWorkspace';
-    const accountFields = { user, memberships, expiredEmail, removalNotice };
+    const accountFields = { user, memberships, expiredEmail: null, removalNotice };
     state.setState({ status, ...accountFields, workspaceServices, retainedWork, ...stateFields });
 
     const localMemberships = localWorkspaces.map((local) => findMembership(local.membership.workspaceId));
-    for (const localMembership of localMemberships.filter(Boolean)) await pool.startWorkspace(localMembership);
+    for (const localMembership of localMemberships.filter(Boolean)) {
+      // A workspace that cannot be opened reports its error when the user switches to it.
+      await ignoreFailure(pool.startWorkspace(localMembership));
+    }
   }
 
   /** @param profile A response of `GET /me`. */
-  async function storeProfile({ user, memberships, removedWorkspaceIds }, { accountFields, stateFields } = {}) {
+  async function storeProfile({ user, memberships, removedWorkspaceIds }, stateFields) {
     const removedRunningId = removedWorkspaceIds.find(pool.getMembership);
     if (removedRunningId) return endSessionAfterRemoval(removedRunningId);
 
-    await updateAccount({ user, memberships, ...accountFields });
+    await updateAccount({ user, memberships });
+    const activeIds = memberships.filter(({ status }) => status === 'active').map(({ workspaceId }) => workspaceId);
     for (const { membership, retainedWork } of listOwnLocalWorkspaces()) {
-      if (!retainedWork && removedWorkspaceIds.includes(membership.workspaceId))
-        await pool.releaseWorkspace(membership);
+      if (retainedWork || activeIds.includes(membership.workspaceId)) continue;
+      if (removedWorkspaceIds.includes(membership.workspaceId)) await pool.releaseWorkspace(membership);
+      else await pool.retainWorkspace(membership);
     }
     return publishAccount(stateFields);
   }
 
-  /** @param {() => Promise<object | void>} cleanUp Deletes local data, and resolves to account fields to store. */
+  /** @param {() => Promise<void>} [cleanUp] Deletes local data. The session ends even if it fails. */
   async function endSession(cleanUp) {
     ignoreFailure(createApiClient({ platform, token: getToken() }).request('DELETE', '/auth/session'));
-    // The screens unmount before their records are deleted.
+    // The screens unmount, and save their drafts, before their records are deleted.
     state.setState({ ...SIGNED_OUT_STATE, status: 'loading' });
+    await accountStorage.clearToken();
     try {
-      await accountStorage.clearSession(await cleanUp());
       await createFileSharing(platform).removeCopies();
+      await cleanUp?.();
     } finally {
       await pool.stopAll();
       await publishAccount();
@@ -91,13 +97,16 @@ export async function openSessionLifecycle({ platform, state }) {
   }
 
   function endSessionAfterRemoval(workspaceId) {
-    return endSession(async () => ({ removalNotice: await pool.releaseWorkspace(pool.getMembership(workspaceId)) }));
+    return endSession(async () => {
+      const removalNotice = await pool.releaseWorkspace(pool.getMembership(workspaceId));
+      await accountStorage.clearUser({ removalNotice });
+    });
   }
 
-  // If the transition fails, the next request gets the same response and repeats it.
+  // If the clean-up after a removal fails, the user's next sign-in repeats it.
   function handleAuthError(error, { token, workspaceId }) {
     const transition = runForToken(token, async () => {
-      if (error.code === 'unauthorized') await endSession(async () => ({ expiredEmail: getAccount().user.email }));
+      if (error.code === 'unauthorized') await endSession();
       else if (pool.getMembership(workspaceId)) await endSessionAfterRemoval(workspaceId);
     });
     ignoreFailure(transition);

@@ -33,8 +33,8 @@ export async function openConfirmedCache(database, keys, placeholderWorkspace) {
   }
 
   // Removal takes several storage calls. `isClearing` makes the next launch finish an interrupted one.
-  async function clear() {
-    const clearedState = { ...INITIAL_PULL_STATE, clockOffsetMs: pullState.clockOffsetMs };
+  async function clear(databaseEpoch = pullState.databaseEpoch) {
+    const clearedState = { ...INITIAL_PULL_STATE, databaseEpoch, clockOffsetMs: pullState.clockOffsetMs };
     await database.write([[PULL_STATE_KEY, { ...clearedState, isClearing: true }]]);
     const storedKeys = await database.listKeys();
     const prefixes = [RECORD_KEY_PREFIX, SUMMARY_KEY_PREFIX, PHOTO_KEY_PREFIX];

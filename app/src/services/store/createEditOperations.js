@@ -1,7 +1,7 @@
 // The store operations that a user's actions cause.
 import { parseMutation } from '@workmark/domain';
 import { applyNewMutations } from './localMutations.js';
-import { getUploadId, toPendingEntry } from './outboxEntries.js';
+import { getUploadId, listCreatedPhotoIds, setCaptureProject, toPendingEntry } from './outboxEntries.js';
 
 export function createEditOperations({ platform, view, pendingWork, history, getCorrectedTimeMs }) {
   let latestSequence = Math.max(history.getLatestSequence(), view.listOutbox().at(-1)?.sequence ?? 0);
@@ -39,6 +39,24 @@ export function createEditOperations({ platform, view, pendingWork, history, get
     await view.rebuild();
   }
 
+  /**
+   * Retries the photos among the rejected `mutationIds`, with their edits, as photos of `projectId`.
+   * This changes `capture.projectId`, because the server accepts no capture of a project that it does not have.
+   */
+  async function moveRejectedPhotos(mutationIds, projectId) {
+    const entries = listRejectedEntries(mutationIds);
+    const photoIds = listCreatedPhotoIds(entries);
+    const photoEntries = entries.filter(({ mutation }) => photoIds.includes(mutation.recordId));
+    const tasks = photoIds.map((id) => pendingWork.collections.uploadTasks.get(id)).filter(Boolean);
+    // At the end of the outbox, because the project's own `project.create` may still be queued.
+    const movedEntries = photoEntries.map((entry) => assignSequence(setCaptureProject(entry, projectId)));
+    await pendingWork.update({
+      outbox: { put: movedEntries.map(toPendingEntry) },
+      uploadTasks: { put: tasks.map((task) => ({ ...task, capture: { ...task.capture, projectId } })) },
+    });
+    await view.rebuild();
+  }
+
   /** A rejected `photo.create` stays, because this device holds the only copy of its photo. */
   async function discardRejected(mutationIds) {
     const entries = listRejectedEntries(mutationIds).filter(({ mutation }) => mutation.type !== 'photo.create');
@@ -51,11 +69,25 @@ export function createEditOperations({ platform, view, pendingWork, history, get
     if (!view.state.getState().photosByProject.has(projectId)) view.publish(await view.loadProjects([projectId]));
   }
 
-  /** @param {{ put?: object[], remove?: object[] }} changes */
-  async function updateCaptureDrafts(changes) {
-    await pendingWork.update({ captureDrafts: changes });
+  /** The draft counts as pending work even when a full disk refuses to store it. */
+  async function putCaptureDraft(draft) {
+    pendingWork.putInMemory('captureDrafts', draft);
+    view.publish();
+    await pendingWork.update({ captureDrafts: { put: [draft] } });
+  }
+
+  async function removeCaptureDraft(draft) {
+    await pendingWork.update({ captureDrafts: { remove: [draft] } });
     view.publish();
   }
 
-  return { commit, retryRejected, discardRejected, loadProjectPhotos, updateCaptureDrafts };
+  return {
+    commit,
+    retryRejected,
+    moveRejectedPhotos,
+    discardRejected,
+    loadProjectPhotos,
+    putCaptureDraft,
+    removeCaptureDraft,
+  };
 }

@@ -60,13 +60,13 @@ export function createSyncOperations({ view, cache, pendingWork, history }) {
     const appliedEntries = view.listOutbox().filter(({ status }) => status === 'applied');
     const entries = [...(await history.readEntries()), ...appliedEntries].map(toPendingEntry);
     await pendingWork.update({ outbox: { put: entries }, uploadTasks: { put: uploadTasks } });
-    await clearConfirmedData();
+    await clearConfirmedData({ databaseEpoch: null });
   }
 
-  /** Removes everything except pending work. */
-  async function clearConfirmedData() {
+  /** Removes everything except pending work. By default the epoch stays, so that a later restore is noticed. */
+  async function clearConfirmedData({ databaseEpoch } = {}) {
     await history.clear();
-    await cache.clear();
+    await cache.clear(databaseEpoch);
     await view.rebuild();
   }
 

@@ -4,16 +4,19 @@ import { createRecordDraft } from './recordDraft.js';
 
 /**
  * Applies new mutations, each stamped later than the record that it changes. Throws if a rule refuses one.
+ * A `photo.create` is never refused: its project may have gone from this device while the camera was open.
  *
  * @returns {Promise<{ records: object, mutations: object[] }>} The new records and the stamped mutations.
  */
 export async function applyNewMutations(records, mutations, actor) {
   const draft = createRecordDraft(records);
+  const author = { workspaceId: records.workspace.id, actor };
   const stampedMutations = [];
   for (const mutation of mutations) {
     const updatedAtMs = Math.max(Date.parse(mutation.updatedAt), getLastUpdateMs(draft.reader, mutation) + 1);
     const stampedMutation = { ...mutation, updatedAt: new Date(updatedAtMs).toISOString() };
-    await applyToDraft(draft, stampedMutation, { workspaceId: records.workspace.id, actor });
+    if (mutation.type === 'photo.create') await applyUnlessRefused(draft, stampedMutation, author);
+    else await applyToDraft(draft, stampedMutation, author);
     stampedMutations.push(stampedMutation);
   }
   return { records: draft.toRecords(), mutations: stampedMutations };
@@ -22,14 +25,17 @@ export async function applyNewMutations(records, mutations, actor) {
 /** Applies queued mutations to confirmed records. One that no longer applies is skipped: the server decides on it. */
 export async function replayMutations(records, mutations, actor) {
   const draft = createRecordDraft(records);
-  for (const mutation of mutations) {
-    try {
-      await applyToDraft(draft, mutation, { workspaceId: records.workspace.id, actor });
-    } catch (error) {
-      if (!(error instanceof MutationRejectedError)) throw error;
-    }
-  }
+  const author = { workspaceId: records.workspace.id, actor };
+  for (const mutation of mutations) await applyUnlessRefused(draft, mutation, author);
   return draft.toRecords();
+}
+
+async function applyUnlessRefused(draft, mutation, author) {
+  try {
+    await applyToDraft(draft, mutation, author);
+  } catch (error) {
+    if (!(error instanceof MutationRejectedError)) throw error;
+  }
 }
 
 async function applyToDraft(draft, mutation, { workspaceId, actor }) {

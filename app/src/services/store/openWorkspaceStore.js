@@ -43,6 +43,8 @@ export async function openWorkspaceStore({ platform, scopeId, membership }) {
       setPreference,
       readConfirmedPhotos: cache.readPhotos,
       deleteDatabase: database.clear,
+      // Resolves once the operations queued before it have finished.
+      waitUntilIdle: () => undefined,
     }),
   };
 }

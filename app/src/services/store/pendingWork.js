@@ -36,7 +36,11 @@ export async function openPendingWork(database, keys) {
     Object.assign(collections, nextCollections);
   }
 
-  return { collections, update };
+  function putInMemory(name, item) {
+    collections[name] = new Map(collections[name]).set(item.id, item);
+  }
+
+  return { collections, update, putInMemory };
 }
 
 export function sortBySequence(items) {

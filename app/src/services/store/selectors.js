@@ -2,7 +2,7 @@
 import { formatReference, getDisplayName, getReferenceKey, isPhotoDeleted, sortPhotos } from '@workmark/domain';
 import { findProject } from './recordDraft.js';
 
-export { groupRejectedMutations } from './outboxEntries.js';
+export { groupRejectedMutations, listCreatedPhotoIds } from './outboxEntries.js';
 export { findPhoto } from './recordDraft.js';
 
 /** The undeleted photos of a loaded project, in report order. */

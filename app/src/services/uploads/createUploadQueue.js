@@ -3,7 +3,7 @@ import { getErrorCode, ignoreFailure, isAuthError, isConnectionError } from '../
 import { getUploadId } from '../store/outboxEntries.js';
 import { sortBySequence } from '../store/pendingWork.js';
 import { uploadTaskFile } from './uploadTaskFile.js';
-import { getFailedAttemptFields, getRemainingDelayMs, INITIAL_ATTEMPT_FIELDS } from './uploadTasks.js';
+import { canRemoveTask, getFailedAttemptFields, getRemainingDelayMs, INITIAL_ATTEMPT_FIELDS } from './uploadTasks.js';
 
 const MAX_CONCURRENT_UPLOADS = 3;
 const PROGRESS_STEP_COUNT = 20;
@@ -121,9 +121,8 @@ export function createUploadQueue({ platform, api, store, paths, onUploaded }) {
     await activeRuns.get(id);
   }
 
-  /** Removes a task whose file no longer exists. A task that has its file is kept. */
-  async function removeMissingFileTask({ id, localPath }) {
-    if (!(await files.exists(paths.getUri(localPath)))) await store.updateUploadTasks([id], null);
+  async function removeTask(task) {
+    if (canRemoveTask(task)) await store.updateUploadTasks([task.id], null);
   }
 
   async function handleConnectivityChange(isConnected) {
@@ -159,5 +158,5 @@ export function createUploadQueue({ platform, api, store, paths, onUploaded }) {
     await waitUntilIdle();
   }
 
-  return { state, retry, uploadNow, removeMissingFileTask, resume, waitUntilIdle, start, stop };
+  return { state, retry, uploadNow, removeTask, resume, waitUntilIdle, start, stop };
 }

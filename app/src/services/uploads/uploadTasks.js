@@ -9,7 +9,7 @@ const RETRY_DELAYS_MS = [MINUTE_MS / 2, 2 * MINUTE_MS, 10 * MINUTE_MS];
 const MAX_RETRY_DELAY_MS = 60 * MINUTE_MS;
 
 // Sending the same file again cannot succeed.
-const PERMANENT_ERROR_CODES = ['file_missing', 'hash_conflict', 'too_large'];
+const PERMANENT_ERROR_CODES = ['file_missing', 'forbidden', 'hash_conflict', 'too_large'];
 
 export const INITIAL_ATTEMPT_FIELDS = {
   uploadState: 'pending',
@@ -22,6 +22,11 @@ export const INITIAL_ATTEMPT_FIELDS = {
 export function createUploadTask({ id, kind, sha256, byteCount, capture }) {
   const localPath = getLocalPath(kind, id);
   return { id, kind, sequence: 0, localPath, sha256, byteCount, capture, ...INITIAL_ATTEMPT_FIELDS };
+}
+
+/** Whether removing the task loses no evidence. A logo is `forbidden` after its user's role has changed. */
+export function canRemoveTask({ kind, errorCode }) {
+  return errorCode === 'file_missing' || (kind === 'logo' && errorCode === 'forbidden');
 }
 
 export function getRetryDelayMs(attemptCount) {

@@ -10,7 +10,6 @@ import { createPhotoFiles } from '../photos/createPhotoFiles.js';
 import { createReportLinkService } from '../reports/createReportLinkService.js';
 import { createReportService } from '../reports/createReportService.js';
 import { openWorkspaceStore } from '../store/openWorkspaceStore.js';
-import { summarisePendingWork } from '../store/selectors.js';
 import { createSyncService } from '../sync/createSyncService.js';
 import { createUploadQueue } from '../uploads/createUploadQueue.js';
 import { openLogoService } from './openLogoService.js';
@@ -47,8 +46,9 @@ export async function openWorkspaceServices({ platform, scopeId, membership, tok
   /** Cancels network work and waits for the writes in progress. The store stays writable. */
   async function stop() {
     abortController.abort();
-    await Promise.all([sync.stop(), uploads.stop(), captures.resumeCaptures()]);
+    await Promise.all([sync.stop(), uploads.stop(), captures.finishCaptures()]);
     await photoFiles.waitUntilIdle();
+    await store.waitUntilIdle();
   }
 
   async function deleteLocalData() {
@@ -56,16 +56,10 @@ export async function openWorkspaceServices({ platform, scopeId, membership, tok
     await platform.files.removeDirectory(paths.getRootUri());
   }
 
-  /** Deletes everything except pending work. Resolves to the summary of that work, or to null when there is none. */
+  /** Deletes everything except pending work. */
   async function deleteConfirmedData() {
-    const pendingWork = summarisePendingWork(store.state.getState());
-    if (!pendingWork.hasPendingWork) {
-      await deleteLocalData();
-      return null;
-    }
     await storage.freeUpSpace();
     await store.clearConfirmedData();
-    return pendingWork;
   }
 
   return {

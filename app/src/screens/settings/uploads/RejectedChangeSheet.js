@@ -6,9 +6,11 @@ import Card from '../../../components/Card.js';
 import Sheet from '../../../components/Sheet.js';
 import SheetButton from '../../../components/SheetButton.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import { useCloseSheet } from '../../../hooks/useCloseSheet.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
 import { getErrorCodeMessage } from '../../../i18n/getErrorMessage.js';
+import { listCreatedPhotoIds } from '../../../services/store/selectors.js';
 import { joinDetails } from '../../../utils/format.js';
 import { describeMutation } from './describeMutation.js';
 
@@ -30,13 +32,26 @@ function ChangeCard({ change, subject, values }) {
   );
 }
 
+function KeptPhotosBanner({ onMovePhotos }) {
+  const { t } = useTranslation();
+  const closeSheet = useCloseSheet();
+  return (
+    <Banner
+      tone="success"
+      icon="shield-checkmark-outline"
+      message={t('uploads.rejected.photosKept')}
+      action={{ label: t('uploads.rejected.movePhotos'), onPress: () => closeSheet(onMovePhotos) }}
+    />
+  );
+}
+
 /** The content of one group from `groupRejectedMutations`, which is retried or discarded as a whole. */
-export default function RejectedChangeSheet({ records, group, onClose }) {
+export default function RejectedChangeSheet({ records, group, onMovePhotos, onClose }) {
   const { t } = useTranslation();
   const { store } = useWorkspaceServices();
   const { runAction } = useAsyncAction();
   const requestConfirmation = useConfirm();
-  const photoCount = group.entries.filter(({ mutation }) => mutation.type === 'photo.create').length;
+  const photoCount = listCreatedPhotoIds(group.entries).length;
 
   function handleDiscard() {
     requestConfirmation({
@@ -64,9 +79,7 @@ export default function RejectedChangeSheet({ records, group, onClose }) {
     <Sheet isVisible onClose={onClose} title={t('uploads.rejected.title')} footer={buttons}>
       <View className="gap-2">
         <Banner tone="danger" message={getErrorCodeMessage(group.code)} />
-        {photoCount > 0 && (
-          <Banner tone="success" icon="shield-checkmark-outline" message={t('uploads.rejected.photosKept')} />
-        )}
+        {photoCount > 0 && <KeptPhotosBanner onMovePhotos={onMovePhotos} />}
         {group.entries.map(({ mutation }) => (
           <ChangeCard key={mutation.id} {...describeMutation(records, mutation)} />
         ))}

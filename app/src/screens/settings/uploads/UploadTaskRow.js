@@ -12,6 +12,7 @@ import { useConfirm } from '../../../hooks/useConfirm.js';
 import { usePlatform } from '../../../hooks/usePlatform.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
 import { getErrorCodeMessage } from '../../../i18n/getErrorMessage.js';
+import { canRemoveTask } from '../../../services/uploads/uploadTasks.js';
 import { formatRelativeTime } from '../../../utils/format.js';
 import RowThumbnail from './RowThumbnail.js';
 
@@ -25,17 +26,16 @@ function TaskAction({ task, title }) {
 
   function handleRemove() {
     requestConfirmation({
-      title: t('uploads.missingFile.title'),
-      message: t('uploads.missingFile.message'),
+      title: t('uploads.remove.title'),
+      message: t(`uploads.remove.reasons.${task.errorCode}`),
       confirmLabel: t('common.remove'),
       isDestructive: true,
-      onConfirm: () => runAction(() => uploads.removeMissingFileTask(task)),
+      onConfirm: () => runAction(() => uploads.removeTask(task)),
     });
   }
 
   if (!task.errorCode) return <Icon name="time-outline" />;
-  if (task.errorCode === 'file_missing')
-    return <Button variant="link" label={t('common.remove')} onPress={handleRemove} />;
+  if (canRemoveTask(task)) return <Button variant="link" label={t('common.remove')} onPress={handleRemove} />;
   return (
     <Button
       variant="pill"

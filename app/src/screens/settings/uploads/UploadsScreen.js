@@ -15,6 +15,7 @@ import { useBottomOffsets } from '../../../hooks/useBottomOffsets.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
 import ConnectionBanner from './ConnectionBanner.js';
+import MoveRejectedPhotosSheet from './MoveRejectedPhotosSheet.js';
 import RejectedChangeRow from './RejectedChangeRow.js';
 import RejectedChangeSheet from './RejectedChangeSheet.js';
 import RowThumbnail from './RowThumbnail.js';
@@ -26,6 +27,17 @@ import UploadTaskRow from './UploadTaskRow.js';
 // Rows move to a higher section as they start or fail, and must not be scrolled out of sight when they do.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+function CountRow({ icon, title, subtitle }) {
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      left={<RowThumbnail icon={icon} />}
+      right={<Icon name="time-outline" />}
+    />
+  );
+}
+
 export default function UploadsScreen() {
   const { t } = useTranslation();
   const { uploads } = useWorkspaceServices();
@@ -36,6 +48,7 @@ export default function UploadsScreen() {
     useShallow((state) => [...state.progressById.keys()]),
   );
   const [openGroup, setOpenGroup] = useState(null);
+  const [groupToMove, setGroupToMove] = useState(null);
   const rows = buildUploadRows(records, uploadingIds);
 
   function renderRow(row) {
@@ -44,12 +57,19 @@ export default function UploadsScreen() {
     if (row.type === 'task') return <UploadTaskRow row={row} />;
     if (row.type === 'rejected')
       return <RejectedChangeRow records={records} group={row.group} onPress={() => setOpenGroup(row.group)} />;
+    if (row.type === 'drafts')
+      return (
+        <CountRow
+          icon="camera-outline"
+          title={t('common.photoCount', { count: row.draftCount })}
+          subtitle={t('uploads.draftsHint')}
+        />
+      );
     return (
-      <ListRow
+      <CountRow
+        icon="create-outline"
         title={t('common.changeCount', { count: row.changeCount })}
         subtitle={t('uploads.changesHint')}
-        left={<RowThumbnail icon="create-outline" />}
-        right={<Icon name="time-outline" />}
       />
     );
   }
@@ -79,7 +99,15 @@ export default function UploadsScreen() {
           ListFooterComponent={SyncFooter}
         />
       </View>
-      {openGroup && <RejectedChangeSheet records={records} group={openGroup} onClose={() => setOpenGroup(null)} />}
+      {openGroup && (
+        <RejectedChangeSheet
+          records={records}
+          group={openGroup}
+          onMovePhotos={() => setGroupToMove(openGroup)}
+          onClose={() => setOpenGroup(null)}
+        />
+      )}
+      {groupToMove && <MoveRejectedPhotosSheet group={groupToMove} onClose={() => setGroupToMove(null)} />}
     </Screen>
   );
 }

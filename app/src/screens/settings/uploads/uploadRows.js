@@ -23,7 +23,7 @@ function buildTaskRow(state, task) {
   return { type: 'task', key: task.id, task, title: title ?? kindName, details };
 }
 
-/** Each row has a `key` and a `type`: 'heading', 'rejected', 'task' or 'changes'. */
+/** Each row has a `key` and a `type`: 'heading', 'rejected', 'task', 'drafts' or 'changes'. */
 export function buildUploadRows(state, uploadingIds) {
   const { changeCount } = summarisePendingWork(state);
   const rowsBySection = {
@@ -31,6 +31,8 @@ export function buildUploadRows(state, uploadingIds) {
     uploading: [],
     waiting: changeCount > 0 ? [{ type: 'changes', key: 'changes', changeCount }] : [],
   };
+  const draftCount = state.captureDrafts.size;
+  if (draftCount > 0) rowsBySection.waiting.push({ type: 'drafts', key: 'drafts', draftCount });
   for (const task of listUnconfirmedUploads(state)) {
     rowsBySection[getSectionName(task, uploadingIds)].push(buildTaskRow(state, task));
   }
