@@ -1,6 +1,6 @@
 // Work that is in progress, or cannot be stored, at the moment that a session ends.
-import { createCaptionDrafts } from '@workmark/app/src/screens/photos/captions/createCaptionDrafts.js';
 import { ignoreFailure } from '@workmark/app/src/services/errors.js';
+import { createCaptionDrafts } from '@workmark/app/src/services/photos/createCaptionDrafts.js';
 import { importPhotos } from '@workmark/app/src/services/photos/importPhotos.js';
 import { describe, expect, it } from 'vitest';
 import { createTestEmail } from '../../src/testing/createTestDevice.js';
@@ -59,6 +59,23 @@ describe('a removal', () => {
     await waitUntilSignedOut(engineer);
 
     expect(getSessionState(engineer).removalNotice.photoCount).toBe(20);
+  });
+});
+
+describe('a 401', () => {
+  it('keeps a shot that the camera returns after the session has ended', async () => {
+    const { engineer, email, projectId } = await createEngineer();
+    const { api, captures, sync } = engineer.getServices();
+    await api.request('DELETE', '/auth/session');
+    await sync.syncNow();
+    await waitUntilSignedOut(engineer);
+
+    const picture = await engineer.controls.takePicture();
+    await captures.saveCapture({ projectId, picture, capturedAtMs: Date.now(), annotation: { stage: 'before' } });
+    await engineer.signIn(email);
+    await engineer.syncAll();
+
+    expect(await hashServerOriginals(engineer)).toHaveLength(1);
   });
 });
 

@@ -30,7 +30,7 @@ async function createSubcontractor() {
   const contractor = await createOwner();
   const invite = await contractor.getServices().team.inviteMember({ email, role: 'engineer' });
   await device.getSession().refreshAccount();
-  return { device, invite };
+  return { device, contractor, invite };
 }
 
 describe('an invited user without a workspace', () => {
@@ -98,6 +98,23 @@ describe('a member of two workspaces', () => {
     await device.getSession().acceptInvite(invite.id);
 
     expect(device.getState()).toMatchObject({ workspace: { name: 'Acme Electrical' }, actor: { role: 'engineer' } });
+  });
+
+  it("keeps one workspace's pending work when removed from the other", async () => {
+    const { device, contractor, invite } = await createSubcontractor();
+    const ownWorkspaceId = device.getServices().workspaceId;
+    await device.getSession().acceptInvite(invite.id);
+    await device.syncAll();
+    await device.getSession().switchWorkspace(ownWorkspaceId);
+    await device.getServices().uploads.stop();
+    const photoId = await device.capturePhoto(await device.createProject());
+    await contractor.getServices().team.removeMember(invite.id);
+    await device.getSession().refreshAccount();
+
+    await device.signIn(invite.email);
+    await device.syncAll();
+
+    expect(device.getPhoto(photoId).remoteFile).not.toBeNull();
   });
 
   it('uploads the photos of the inactive workspace from the background task', async () => {
