@@ -6,9 +6,9 @@ import ConfirmSheet from './ConfirmSheet.js';
 export default function ConfirmProvider({ children }) {
   const [sheetProps, setSheetProps] = useState(null);
   return (
-    <ConfirmContext.Provider value={setSheetProps}>
+    <ConfirmContext value={setSheetProps}>
       {children}
       {sheetProps && <ConfirmSheet isVisible onClose={() => setSheetProps(null)} {...sheetProps} />}
-    </ConfirmContext.Provider>
+    </ConfirmContext>
   );
 }

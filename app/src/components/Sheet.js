@@ -81,7 +81,7 @@ export default function Sheet({ isVisible, onClose, title, footer, isScrollable 
         >
           <Pressable aria-hidden tabIndex={-1} onPress={handleCancel} style={StyleSheet.absoluteFill} />
           <ThemeScope scheme={scheme} className="w-full max-w-form shrink">
-            <SheetContext.Provider value={closeSheet}>
+            <SheetContext value={closeSheet}>
               <View
                 onAccessibilityEscape={handleCancel}
                 className={`shrink border-border bg-page ${isTablet ? 'mb-gutter rounded-sheet border' : 'rounded-t-sheet border-t'}`}
@@ -106,7 +106,7 @@ export default function Sheet({ isVisible, onClose, title, footer, isScrollable 
                 )}
                 {footer && <View className="px-gutter pt-4">{footer}</View>}
               </View>
-            </SheetContext.Provider>
+            </SheetContext>
           </ThemeScope>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

@@ -12,10 +12,10 @@ const VARIABLES = { light: createVariables(COLOURS.light), dark: createVariables
 /** Gives its children the colours of `scheme` ('light' or 'dark'), as classes and through `useTheme`. */
 export default function ThemeScope({ scheme, className = 'flex-1', children }) {
   return (
-    <ThemeContext.Provider value={THEMES[scheme]}>
+    <ThemeContext value={THEMES[scheme]}>
       <View className={className} style={VARIABLES[scheme]}>
         {children}
       </View>
-    </ThemeContext.Provider>
+    </ThemeContext>
   );
 }

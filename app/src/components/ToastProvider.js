@@ -36,7 +36,7 @@ export default function ToastProvider({ children }) {
   }
 
   return (
-    <ToastContext.Provider value={controls}>
+    <ToastContext value={controls}>
       {children}
       {toast && (
         <Toast
@@ -46,6 +46,6 @@ export default function ToastProvider({ children }) {
           onActionPress={handleActionPress}
         />
       )}
-    </ToastContext.Provider>
+    </ToastContext>
   );
 }

@@ -40,7 +40,7 @@ export function buildMarkupDrawing(shapes, { widthPx, heightPx }) {
 }
 
 /** Black or white, whichever separates `colour` from a photo of the same tone. */
-export function getOutlineColour(colour) {
+function getOutlineColour(colour) {
   return colord(colour).isDark() ? '#FFFFFF' : '#000000';
 }
 

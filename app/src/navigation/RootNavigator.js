@@ -13,6 +13,9 @@ import { reportsRoutes } from '../screens/reports/routes.js';
 import { settingsRoutes } from '../screens/settings/routes.js';
 import StackNavigator from './StackNavigator.js';
 
+// A user without a workspace has no Settings, but can still delete their account.
+const noWorkspaceRoutes = { ...setupRoutes, DeleteAccount: settingsRoutes.DeleteAccount };
+
 const workspaceRoutes = {
   ...projectsRoutes,
   ...customersRoutes,
@@ -37,7 +40,7 @@ export default function RootNavigator() {
   if (status === 'signedOut')
     return <StackNavigator key={status} routes={authRoutes} initialRoutes={[{ name: 'SignIn' }]} />;
   if (status === 'needsWorkspace')
-    return <StackNavigator key={status} routes={setupRoutes} initialRoutes={[{ name: 'WorkspaceSetup' }]} />;
+    return <StackNavigator key={status} routes={noWorkspaceRoutes} initialRoutes={[{ name: 'WorkspaceSetup' }]} />;
   return (
     <WorkspaceProvider key={workspaceServices.workspaceId} services={workspaceServices}>
       <StackNavigator routes={workspaceRoutes} initialRoutes={isNewWorkspace ? ONBOARDING_STACK : HOME_STACK} />

@@ -2,7 +2,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import pLimit from 'p-limit';
 
 // A decoded 12 MP photo takes about 48 MB, so only one is in memory at a time.
-const runSerially = pLimit(1);
+const runExclusively = pLimit(1);
 
 /** Calls `callback` with a native shared object, then frees its memory without waiting for garbage collection. */
 async function withSharedObject(sharedObject, callback) {
@@ -14,7 +14,7 @@ async function withSharedObject(sharedObject, callback) {
 }
 
 function withDecodedImage(uri, callback) {
-  return runSerially(() => withSharedObject(ImageManipulator.manipulate(uri), callback));
+  return runExclusively(() => withSharedObject(ImageManipulator.manipulate(uri), callback));
 }
 
 async function measureImage(context) {

@@ -15,7 +15,7 @@ const PRINT_OPTIONS = {
 };
 
 // Concurrent calls can hang on Android.
-const runSerially = pLimit(1);
+const runExclusively = pLimit(1);
 
 async function printHtml(html) {
   const result = await pTimeout(printToFileAsync({ ...PRINT_OPTIONS, html }), { milliseconds: PRINT_TIMEOUT_MS });
@@ -23,4 +23,4 @@ async function printHtml(html) {
   return { uri: result.uri };
 }
 
-export const printer = { printToFile: (html) => runSerially(printHtml, html) };
+export const printer = { printToFile: (html) => runExclusively(printHtml, html) };

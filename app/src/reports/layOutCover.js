@@ -1,7 +1,7 @@
 // Chooses the content of the first page above its summary, and estimates the height that it takes.
 import { STAGES } from '@workmark/domain';
 import { t } from '../i18n/i18n.js';
-import { joinDetails } from '../utils/format.js';
+import { joinDetails, listAddressLines } from '../utils/format.js';
 import { GAP_PX, HEIGHTS_PX, TEXT_BOXES } from './pageGeometry.js';
 import { estimateHeightPx, fitText } from './textBudget.js';
 
@@ -11,7 +11,7 @@ const FACT_LABEL_HEIGHT_PX = 20;
 const STACKED_FACT_GAP_PX = 6;
 
 /** The lines at the right of the letterhead. */
-function listCompanyDetails({ address, phone, email, website, regNumber }) {
+export function listCompanyDetails({ address, phone, email, website, regNumber }) {
   const lines = [
     address?.replace(/,?\s*\n\s*/g, ', '),
     joinDetails([phone, email]),
@@ -69,15 +69,11 @@ function countStages(photos) {
 function listFacts({ customerName, site, project, preparedBy }) {
   const facts = [
     { label: t('pdf.customer'), text: customerName },
-    { label: t('pdf.site'), text: site && formatPostalAddress(site) },
+    { label: t('pdf.site'), text: site && listAddressLines(site).join('\n') },
     { label: t('pdf.reference'), text: project.reference },
     { label: t('pdf.preparedBy'), text: preparedBy },
   ];
   return facts.filter(({ text }) => text);
-}
-
-function formatPostalAddress({ line1, line2, town, postcode }) {
-  return [line1, line2, [town, postcode].filter(Boolean).join(' ')].filter(Boolean).join('\n');
 }
 
 // Facts stand side by side, unless one is too long for a column.

@@ -1,5 +1,6 @@
 // Divides a snapshot into explicit pages. iOS repeats no footer and Android miscounts pages, so neither print engine
 // may break a page itself.
+import { splitIntoChunks } from '../utils/splitIntoChunks.js';
 import { chooseCoverPhotos, layOutCover } from './layOutCover.js';
 import { GAP_PX, HEIGHTS_PX, PAGE, TEXT_BOXES } from './pageGeometry.js';
 import { estimateHeightPx, fitText, LINE_HEIGHT, splitIntoLines } from './textBudget.js';
@@ -115,9 +116,4 @@ function paginateEvidence(photos, bodyHeightPx) {
     freeHeightPx -= rowHeightPx;
   }
   return pages;
-}
-
-function splitIntoChunks(items, chunkSize) {
-  const chunkCount = Math.ceil(items.length / chunkSize);
-  return Array.from({ length: chunkCount }, (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize));
 }

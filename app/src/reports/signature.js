@@ -10,9 +10,9 @@ const MAX_POINT_COUNT = 4000;
 
 /** Converts a touch position within a pad that is `padWidth` points wide. */
 export function convertToSignaturePoint({ x, y }, padWidth) {
-  const convert = (value, maxValue) =>
+  const scaleCoordinate = (value, maxValue) =>
     Math.min(maxValue, Math.max(0, Math.round((value * SIGNATURE_SIZE.width) / padWidth)));
-  return [convert(x, SIGNATURE_SIZE.width), convert(y, SIGNATURE_SIZE.height)];
+  return [scaleCoordinate(x, SIGNATURE_SIZE.width), scaleCoordinate(y, SIGNATURE_SIZE.height)];
 }
 
 /** Returns 'empty' (no stroke, or only dots), 'tooLong', or null for a valid signature. */

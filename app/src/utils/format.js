@@ -70,10 +70,14 @@ export function formatByteCount(byteCount) {
   return `${Number(size.toFixed(size < 100 ? 1 : 0))} ${BYTE_UNITS[unitIndex]}`;
 }
 
-/** `14 Mill Lane, Harrogate HG1 2AB` */
-export function formatAddress({ line1, line2, town, postcode }) {
+export function listAddressLines({ line1, line2, town, postcode }) {
   const townLine = [town, postcode].filter(Boolean).join(' ');
-  return [line1, line2, townLine].filter(Boolean).join(', ');
+  return [line1, line2, townLine].filter(Boolean);
+}
+
+/** `14 Mill Lane, Harrogate HG1 2AB` */
+export function formatAddress(address) {
+  return listAddressLines(address).join(', ');
 }
 
 /** Joins the non-empty parts: `J. Sample · Harrogate`. */

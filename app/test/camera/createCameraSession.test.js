@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
-import { createCameraSession } from '../../src/screens/camera/createCameraSession.js';
 import { AppError } from '../../src/services/errors.js';
+import { createCameraSession } from '../../src/services/photos/createCameraSession.js';
 
 const PICTURE = { uri: 'file:///cache/shot.jpg', widthPx: 3000, heightPx: 4000 };
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildPhoto } from '../../../domain/test/factories.js';
-import { listPairCandidates, listPairsOfPhoto, orderPair } from '../../src/screens/photos/pairs/pairing.js';
+import { listPairCandidates, listPairsOfPhoto, orderPair } from '../../src/services/photos/pairing.js';
 
 function buildStagedPhoto(stage, capturedAt) {
   return buildPhoto({ annotation: { stage }, capture: { capturedAt } });

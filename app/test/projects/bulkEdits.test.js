@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildPhoto } from '../../../domain/test/factories.js';
-import { buildAnnotationEdit, buildDeletion, buildMove } from '../../src/screens/projects/selection/bulkEdits.js';
+import { buildAnnotationEdit, buildDeletion, buildMove } from '../../src/services/photos/bulkEdits.js';
 
 describe('buildAnnotationEdit', () => {
   it('updates only the photos whose value differs', () => {

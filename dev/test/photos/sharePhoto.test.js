@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { sharePhoto } from '../../../app/src/screens/photos/detail/sharePhoto.js';
+import { sharePhoto } from '../../../app/src/services/photos/sharePhoto.js';
 import { setUpDevices } from '../support/setUpDevices.js';
 
 describe('sharePhoto offline, with the original on another device', () => {

@@ -1,9 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  buildAnnotationEdit,
-  buildDeletion,
-  buildMove,
-} from '@workmark/app/src/screens/projects/selection/bulkEdits.js';
+import { buildAnnotationEdit, buildDeletion, buildMove } from '@workmark/app/src/services/photos/bulkEdits.js';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { buildCapture } from '../../../domain/test/factories.js';
 import { setUpDevices } from '../support/setUpDevices.js';

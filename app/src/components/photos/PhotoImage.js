@@ -1,13 +1,13 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useLargePhotoUri } from '../../hooks/useLargePhotoUri.js';
 import { usePhotoUri } from '../../hooks/usePhotoUri.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
 import Icon from '../Icon.js';
 import MarkupOverlay from './MarkupOverlay.js';
-import { useLargePhotoUri } from './useLargePhotoUri.js';
 
 const PLACEHOLDER_ICONS = { waiting: 'time-outline', unavailable: 'cloud-offline-outline', purged: 'trash-outline' };
 

@@ -4,8 +4,8 @@ import { useSyncState } from '../../hooks/useSyncState.js';
 import { useWorkspaceServices } from '../../hooks/useWorkspaceServices.js';
 import Banner from '../Banner.js';
 import Card from '../Card.js';
+import ProgressCard from '../ProgressCard.js';
 import Skeleton from '../Skeleton.js';
-import ProgressCard from './ProgressCard.js';
 
 const SKELETON_ROW_COUNT = 3;
 

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ActionSheet from '../../components/ActionSheet.js';
-import IconButton from '../../components/IconButton.js';
+import ActionMenu from '../../components/ActionMenu.js';
 import { useAppServices } from '../../hooks/useAppServices.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 
@@ -12,7 +10,7 @@ export default function AccountMenu({ email }) {
   const navigation = useNavigation();
   const { session } = useAppServices();
   const { runAction } = useAsyncAction();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
   const actions = [
     {
       label: t('settings.signOut.label'),
@@ -27,19 +25,5 @@ export default function AccountMenu({ email }) {
       onPress: () => navigation.navigate('DeleteAccount'),
     },
   ];
-  return (
-    <>
-      <IconButton
-        icon="person-outline"
-        label={t('settings.sections.account')}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <ActionSheet
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-        title={t('settings.sections.account')}
-        actions={actions}
-      />
-    </>
-  );
+  return <ActionMenu icon="person-outline" label={t('settings.sections.account')} actions={actions} />;
 }

@@ -1,6 +1,8 @@
 import { profileSchema, workspaceNameSchema } from '@workmark/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import InviteCard from '../../components/account/InviteCard.js';
+import RetainedWorkBanners from '../../components/account/RetainedWorkBanners.js';
 import Banner from '../../components/Banner.js';
 import FormField from '../../components/FormField.js';
 import FormIntroduction from '../../components/FormIntroduction.js';
@@ -12,8 +14,6 @@ import { useMemberships } from '../../hooks/useMemberships.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useToast } from '../../hooks/useToast.js';
 import { getNextFieldProps } from '../../utils/getNextFieldProps.js';
-import InviteCard from '../settings/account/InviteCard.js';
-import RetainedWorkBanners from '../settings/account/RetainedWorkBanners.js';
 import AccountMenu from './AccountMenu.js';
 
 const setupSchema = workspaceNameSchema.extend({ userName: profileSchema.shape.name });

@@ -1,4 +1,3 @@
-import DeleteAccountScreen from '../settings/account/DeleteAccountScreen.js';
 import SignInCodeScreen from './SignInCodeScreen.js';
 import SignInScreen from './SignInScreen.js';
 import WorkspaceSetupScreen from './WorkspaceSetupScreen.js';
@@ -11,5 +10,4 @@ export const authRoutes = {
 /** For a signed-in user who has no workspace. */
 export const setupRoutes = {
   WorkspaceSetup: { component: WorkspaceSetupScreen },
-  DeleteAccount: { component: DeleteAccountScreen },
 };

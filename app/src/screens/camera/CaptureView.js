@@ -4,19 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import OverlayLabel from '../../components/photos/OverlayLabel.js';
 import { useActor } from '../../hooks/useActor.js';
 import { useBottomOffsets } from '../../hooks/useBottomOffsets.js';
+import { useCaptionDrafts } from '../../hooks/useCaptionDrafts.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePlatform } from '../../hooks/usePlatform.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { joinDetails } from '../../utils/format.js';
-import { useCaptionDrafts } from '../photos/captions/useCaptionDrafts.js';
 import BeforeOverlay from './BeforeOverlay.js';
 import CameraControls from './CameraControls.js';
 import CameraHeader from './CameraHeader.js';
 import { filterShotsByTapTime, getInitialStage, listOwnShots } from './cameraPhotos.js';
-import CaptionSheet from './CaptionSheet.js';
 import FailureNotices from './notices/FailureNotices.js';
 import LocationNotice from './notices/LocationNotice.js';
 import PairNotice from './notices/PairNotice.js';
+import ShotCaptionSheet from './ShotCaptionSheet.js';
 import ShotStrip from './ShotStrip.js';
 import StageSelector from './StageSelector.js';
 import { useCameraSession } from './useCameraSession.js';
@@ -102,7 +102,7 @@ export default function CaptureView({ projectId, beforePhotoId, photos }) {
         onCaptionPress={() => setCaptionPhoto(shots[0])}
         onDonePress={() => navigation.goBack()}
       />
-      {captionPhoto && <CaptionSheet photo={captionPhoto} drafts={captions.drafts} onClose={handleCaptionClose} />}
+      {captionPhoto && <ShotCaptionSheet photo={captionPhoto} drafts={captions.drafts} onClose={handleCaptionClose} />}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useConfirm } from '../../hooks/useConfirm.js';
 import { usePlatform } from '../../hooks/usePlatform.js';
 import { useWorkspaceServices } from '../../hooks/useWorkspaceServices.js';
-import { createCameraSession } from './createCameraSession.js';
+import { createCameraSession } from '../../services/photos/createCameraSession.js';
 
 /** Owns the shot queue, and holds Done and Android Back until the last shot and `captions` are saved. */
 export function useCameraSession({ projectId, beforePhotoId, captions }) {

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useIsAppActive } from '../../hooks/useIsAppActive.js';
 import { usePlatform } from '../../hooks/usePlatform.js';
 import { usePermission } from './usePermission.js';
 
@@ -9,9 +10,9 @@ function getCaptureLocation(permission, fix) {
 
 /** Watches the position while the camera is open, so that `location` is ready whenever the shutter is pressed. */
 export function useCaptureLocation() {
-  const { appState, location } = usePlatform();
+  const { location } = usePlatform();
   const { permission, requestPermission } = usePermission(location);
-  const isActive = useSyncExternalStore(appState.subscribe, appState.isActive);
+  const isActive = useIsAppActive();
   const [fix, setFix] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
   const hasPromptedRef = useRef(false);

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner.js';
 import FormField from '../../components/FormField.js';
 import FormScreen from '../../components/FormScreen.js';
+import { EMAIL_INPUT_PROPS } from '../../constants/inputProps.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useToast } from '../../hooks/useToast.js';
+import { getCustomerValues } from '../../utils/formValues.js';
 import { getNextFieldProps } from '../../utils/getNextFieldProps.js';
-import { getCustomerValues } from './formValues.js';
 import { useRecordForm } from './useRecordForm.js';
 
 export default function CustomerFormScreen({ navigation, route }) {
@@ -74,14 +75,7 @@ export default function CustomerFormScreen({ navigation, route }) {
         icon="call-outline"
         inputMode="tel"
       />
-      <FormField
-        {...getFieldProps('email')}
-        {...getNextFieldProps(form, 'notes')}
-        icon="mail-outline"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <FormField {...EMAIL_INPUT_PROPS} {...getFieldProps('email')} {...getNextFieldProps(form, 'notes')} />
       <FormField
         {...getFieldProps('notes')}
         hint={t('customers.form.notesHint')}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import FormScreen from '../../components/FormScreen.js';
+import AddressFields from '../../components/records/AddressFields.js';
 import { useActor } from '../../hooks/useActor.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useToast } from '../../hooks/useToast.js';
 import { formatAddress } from '../../utils/format.js';
+import { getAddressValues } from '../../utils/formValues.js';
 import { listActiveRecords } from '../../utils/searchIndexes.js';
-import AddressFields from './AddressFields.js';
-import { getAddressValues } from './formValues.js';
 import { useRecordDeletion } from './useRecordDeletion.js';
 import { useRecordForm } from './useRecordForm.js';
 

@@ -10,9 +10,10 @@ import ScreenHeader from '../../components/ScreenHeader.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useBottomOffsets } from '../../hooks/useBottomOffsets.js';
 import { useProjectPhotos } from '../../hooks/useProjectPhotos.js';
+import { useUndoableCommit } from '../../hooks/useUndoableCommit.js';
+import { buildUnpairing } from '../../services/photos/pairing.js';
 import { formatDateTime, getCaptureDate } from '../../utils/format.js';
-import CompareSlider from './pairs/CompareSlider.js';
-import { useUnpair } from './pairs/useUnpair.js';
+import CompareSlider from './CompareSlider.js';
 import PhotoFallback from './PhotoFallback.js';
 
 function PhotoSummary({ photo: { annotation, capture } }) {
@@ -38,7 +39,7 @@ export default function CompareScreen({ navigation, route }) {
   const { projectId, beforePhotoId, afterPhotoId } = route.params;
   const { aboveHomeBar } = useBottomOffsets();
   const { runAction } = useAsyncAction();
-  const unpairPhotos = useUnpair();
+  const commitWithUndo = useUndoableCommit();
   const { status, photos, reload } = useProjectPhotos(projectId);
   const before = photos.find(({ id }) => id === beforePhotoId);
   const after = photos.find(({ id }) => id === afterPhotoId);
@@ -46,7 +47,7 @@ export default function CompareScreen({ navigation, route }) {
   if (!before || !after) return <PhotoFallback title={title} status={status} onRetry={reload} />;
 
   async function unpairAndClose() {
-    await unpairPhotos([{ before, after }]);
+    await commitWithUndo(buildUnpairing([{ before, after }]), t('photos.pairs.unpaired'));
     navigation.goBack();
   }
 

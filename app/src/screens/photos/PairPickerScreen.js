@@ -8,17 +8,15 @@ import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useProjectPhotos } from '../../hooks/useProjectPhotos.js';
-import { useToast } from '../../hooks/useToast.js';
-import { useWorkspaceServices } from '../../hooks/useWorkspaceServices.js';
+import { useUndoableCommit } from '../../hooks/useUndoableCommit.js';
+import { buildPairing, listPairCandidates, orderPair } from '../../services/photos/pairing.js';
 import { getPhotoTitle } from './getPhotoTitle.js';
-import { buildPairMutation, buildUnpairMutation, listPairCandidates, orderPair } from './pairs/pairing.js';
 import PhotoFallback from './PhotoFallback.js';
 
 export default function PairPickerScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { projectId, photoId } = route.params;
-  const { store } = useWorkspaceServices();
-  const { showToast } = useToast();
+  const commitWithUndo = useUndoableCommit();
   const { runAction } = useAsyncAction();
   const { status, photos, reload } = useProjectPhotos(projectId);
   const candidates = useMemo(() => listPairCandidates(photos, photoId), [photos, photoId]);
@@ -26,12 +24,7 @@ export default function PairPickerScreen({ navigation, route }) {
   if (!photo) return <PhotoFallback title={t('photos.pairs.pickerTitle')} status={status} onRetry={reload} />;
 
   async function pairPhoto(otherPhoto) {
-    const pair = orderPair(photo, otherPhoto);
-    await store.commit([buildPairMutation(pair)]);
-    showToast({
-      message: t('photos.pairs.paired'),
-      action: { label: t('common.undo'), onPress: () => store.commit([buildUnpairMutation(pair)]) },
-    });
+    await commitWithUndo(buildPairing(orderPair(photo, otherPhoto)), t('photos.pairs.paired'));
     navigation.goBack();
   }
 

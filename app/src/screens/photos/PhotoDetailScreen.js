@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useCaptionDrafts } from '../../hooks/useCaptionDrafts.js';
 import { useProjectPhotos } from '../../hooks/useProjectPhotos.js';
-import { useCaptionDrafts } from './captions/useCaptionDrafts.js';
+import { listPairsOfPhoto } from '../../services/photos/pairing.js';
 import AnnotationFields from './detail/AnnotationFields.js';
 import CapturePanel from './detail/CapturePanel.js';
 import DetailLayout from './detail/DetailLayout.js';
 import PairRows from './detail/PairRows.js';
-import PhotoActions from './detail/PhotoActions.js';
+import PhotoMenu from './detail/PhotoMenu.js';
 import { sortByInitialOrder } from './detail/photoPaging.js';
 import PhotoViewer from './detail/PhotoViewer.js';
-import { listPairsOfPhoto } from './pairs/pairing.js';
 import PhotoFallback from './PhotoFallback.js';
 
 function PhotoDetail({ projectPhotos, initialPhotoId }) {
@@ -42,7 +42,7 @@ function PhotoDetail({ projectPhotos, initialPhotoId }) {
       <ScreenHeader
         title={t('photos.position', { number: index + 1, count: photos.length })}
         right={
-          <PhotoActions
+          <PhotoMenu
             photo={photo}
             pairs={pairs}
             adjacentPhoto={photos[index + 1] ?? photos[index - 1]}

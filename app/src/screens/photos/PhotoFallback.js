@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import EmptyState from '../../components/EmptyState.js';
 import ErrorState from '../../components/ErrorState.js';
+import DeletedRecordState from '../../components/records/DeletedRecordState.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import ScrollColumn from '../../components/ScrollColumn.js';
@@ -28,12 +28,11 @@ export default function PhotoFallback({ title, status, onRetry }) {
         )}
         {status === 'error' && <ErrorState message={t('photos.loadFailed')} onRetry={onRetry} />}
         {status === 'ready' && (
-          <EmptyState
+          <DeletedRecordState
             icon="image-outline"
-            tone="neutral"
             title={t('photos.missing.title')}
             message={t('photos.missing.message')}
-            action={{ label: t('photos.missing.goBack'), onPress: () => navigation.goBack() }}
+            onClose={() => navigation.goBack()}
           />
         )}
       </ScrollColumn>

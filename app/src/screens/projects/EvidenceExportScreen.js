@@ -7,8 +7,8 @@ import DeletedRecordState from '../../components/records/DeletedRecordState.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import ScrollColumn from '../../components/ScrollColumn.js';
+import { useIsOffline } from '../../hooks/useIsOffline.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { useSyncState } from '../../hooks/useSyncState.js';
 import { summariseExport } from '../../services/files/createEvidenceExportService.js';
 import ExportActions from './export/ExportActions.js';
 import ExportStatus from './export/ExportStatus.js';
@@ -34,7 +34,7 @@ export default function EvidenceExportScreen({ route, navigation }) {
 function EvidenceExport({ projectId }) {
   const { t } = useTranslation();
   const { photoCount, reportCount, missingCount, byteCount } = useRecords((state) => summariseExport(state, projectId));
-  const isOffline = useSyncState((state) => state.connection === 'offline');
+  const isOffline = useIsOffline();
   const { run, startExport, cancelExport } = useExportRun(projectId);
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import EmptyState from '../../components/EmptyState.js';
 import ErrorState from '../../components/ErrorState.js';
+import DeletedRecordState from '../../components/records/DeletedRecordState.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import ScrollColumn from '../../components/ScrollColumn.js';
@@ -43,15 +44,7 @@ function Placeholder({ projectId, status, onRetry }) {
   }
   if (status === 'error') return <ErrorState message={t('reports.builder.loadFailed')} onRetry={onRetry} />;
   if (status === 'deleted') {
-    return (
-      <EmptyState
-        icon="trash-outline"
-        tone="neutral"
-        title={t('reports.builder.deletedTitle')}
-        message={t('reports.builder.deletedMessage')}
-        action={{ label: t('reports.goBack'), onPress: () => navigation.goBack() }}
-      />
-    );
+    return <DeletedRecordState title={t('projects.detail.deletedTitle')} onClose={() => navigation.goBack()} />;
   }
   return (
     <EmptyState

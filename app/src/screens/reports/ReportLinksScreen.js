@@ -4,15 +4,15 @@ import { useStore } from 'zustand';
 import Banner from '../../components/Banner.js';
 import FormIntroduction from '../../components/FormIntroduction.js';
 import FormScreen from '../../components/FormScreen.js';
+import OfflineBanner from '../../components/OfflineBanner.js';
+import Section from '../../components/Section.js';
 import Skeleton from '../../components/Skeleton.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useIsOffline } from '../../hooks/useIsOffline.js';
 import { usePlatform } from '../../hooks/usePlatform.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { useSyncState } from '../../hooks/useSyncState.js';
 import { useWorkspaceServices } from '../../hooks/useWorkspaceServices.js';
 import { getErrorMessage } from '../../i18n/getErrorMessage.js';
-import { getShareAnchor } from '../../utils/getShareAnchor.js';
-import Section from '../settings/Section.js';
 import LinkRow from './links/LinkRow.js';
 import { useReportLinks } from './links/useReportLinks.js';
 
@@ -23,17 +23,17 @@ export default function ReportLinksScreen({ route }) {
   const { reportLinks, uploads } = useWorkspaceServices();
   const { runAction, isRunning } = useAsyncAction();
   const { links, error, reload } = useReportLinks(reportId);
-  const isOffline = useSyncState((state) => state.connection === 'offline');
+  const isOffline = useIsOffline();
   const uploadProgress = useStore(uploads.state, (state) => state.progressById.get(reportId));
   const messageValues = useRecords((state) => ({
     title: state.reports.get(reportId)?.title,
     companyName: state.workspace.name,
   }));
 
-  async function shareNewLink(anchor) {
+  async function shareNewLink() {
     const { url } = await reportLinks.createLink(reportId);
     reload();
-    await sharing.shareLink({ url, message: t('sharing.links.message', messageValues), anchor });
+    await sharing.shareLink({ url, message: t('sharing.links.message', messageValues) });
   }
 
   return (
@@ -46,14 +46,14 @@ export default function ReportLinksScreen({ route }) {
       submitIcon="link-outline"
       isSubmitting={isRunning}
       isSubmitDisabled={isOffline}
-      onSubmit={(event) => runAction(() => shareNewLink(getShareAnchor(event)))}
+      onSubmit={() => runAction(shareNewLink)}
     >
       <FormIntroduction
         icon="link-outline"
         title={t('sharing.links.headline')}
         message={t('sharing.links.explanation', { count: LIMITS.reportLinkLifetimeDays })}
       />
-      {isOffline && <Banner icon="cloud-offline-outline" message={t('sharing.links.offline')} />}
+      <OfflineBanner message={t('sharing.links.offline')} />
       {error && !isOffline && (
         <Banner
           tone="danger"

@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../../components/EmptyState.js';
+import DeletedRecordState from '../../components/records/DeletedRecordState.js';
+import OutOfDateBanner from '../../components/reports/OutOfDateBanner.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { listProjectReports } from '../../services/store/selectors.js';
-import OutOfDateBanner from './OutOfDateBanner.js';
 import PdfPages from './preview/PdfPages.js';
 import PdfPlaceholder from './preview/PdfPlaceholder.js';
 import ReportMenu from './preview/ReportMenu.js';
@@ -15,23 +16,23 @@ export default function ReportPreviewScreen({ route, navigation }) {
   const { t } = useTranslation();
   const report = useRecords((state) => state.reports.get(route.params.reportId));
 
-  if (report) return <ReportPreview key={report.id} report={report} navigation={navigation} />;
+  if (report) return <ReportPreview key={report.id} report={report} />;
   return (
     <Screen>
       <ScreenHeader title={t('reports.preview.title')} />
-      <EmptyState
+      <DeletedRecordState
         icon="document-text-outline"
-        tone="neutral"
         title={t('reports.preview.missingTitle')}
         message={t('reports.preview.missingMessage')}
-        action={{ label: t('reports.goBack'), onPress: () => navigation.goBack() }}
+        onClose={() => navigation.goBack()}
       />
     </Screen>
   );
 }
 
-function ReportPreview({ report, navigation }) {
+function ReportPreview({ report }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const pdf = useReportPdf(report);
   const isLatest = useRecords((state) => listProjectReports(state, report.projectId)[0]?.id === report.id);
   const handleMakeNewVersion = () => navigation.replace('ReportBuilder', { projectId: report.projectId });

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ActionSheet from '../../components/ActionSheet.js';
 import AppText from '../../components/AppText.js';
 import Avatar from '../../components/Avatar.js';
 import ListRow from '../../components/ListRow.js';
+import Section from '../../components/Section.js';
+import SelectRow from '../../components/SelectRow.js';
 import { useActor } from '../../hooks/useActor.js';
 import { useAppServices } from '../../hooks/useAppServices.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
@@ -17,7 +17,6 @@ import { useSession } from '../../hooks/useSession.js';
 import { useWorkspaceServices } from '../../hooks/useWorkspaceServices.js';
 import { describePendingWork } from '../../i18n/describePendingWork.js';
 import { sumPendingWork } from './account/sumPendingWork.js';
-import Section from './Section.js';
 import { getOwnership } from './team/teamMembers.js';
 import { useMembers } from './team/useMembers.js';
 
@@ -27,10 +26,10 @@ function SwitchCompanyRow() {
   const { runAction } = useAsyncAction();
   const currentWorkspaceId = useWorkspaceServices().workspaceId;
   const memberships = useMemberships('active');
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
   if (memberships.length < 2) return null;
 
-  const actions = memberships.map(({ workspaceId, workspaceName, role }) => ({
+  const options = memberships.map(({ workspaceId, workspaceName, role }) => ({
     key: workspaceId,
     label: workspaceName,
     description: t(`common.roles.${role}`),
@@ -39,20 +38,12 @@ function SwitchCompanyRow() {
     onPress: () => runAction(() => session.switchWorkspace(workspaceId)),
   }));
   return (
-    <>
-      <ListRow
-        icon="swap-horizontal-outline"
-        title={t('settings.switchCompany.title')}
-        subtitle={t('settings.switchCompany.hint', { count: memberships.length })}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <ActionSheet
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-        title={t('settings.switchCompany.title')}
-        actions={actions}
-      />
-    </>
+    <SelectRow
+      icon="swap-horizontal-outline"
+      title={t('settings.switchCompany.title')}
+      subtitle={t('settings.switchCompany.hint', { count: memberships.length })}
+      options={options}
+    />
   );
 }
 
@@ -90,19 +81,19 @@ export default function AccountSection() {
   }
 
   function handleDeleteAccount() {
-    navigation.navigate('DeleteAccount', { deletedCompany: ownership === 'soleMember' ? company : null });
+    navigation.navigate('DeleteAccount', { deletedWorkspaceName: ownership === 'soleMember' ? company : null });
   }
 
-  function explainHandOver() {
+  function explainOwnershipTransfer() {
     requestConfirmation({
-      title: t('settings.deleteAccount.handOverTitle'),
-      message: t('settings.deleteAccount.handOverMessage', { company }),
+      title: t('settings.deleteAccount.soleOwnerTitle'),
+      message: t('settings.deleteAccount.soleOwnerMessage', { company }),
       confirmLabel: t('settings.deleteAccount.openTeam'),
       onConfirm: () => navigation.navigate('Team'),
     });
   }
 
-  const mustHandOver = ownership === 'soleOwner';
+  const mustTransferOwnership = ownership === 'soleOwner';
   return (
     <Section title={t('settings.sections.account')}>
       <SwitchCompanyRow />
@@ -112,14 +103,14 @@ export default function AccountSection() {
           icon="walk-outline"
           title={t('settings.leave.label')}
           subtitle={company}
-          onPress={mustHandOver ? explainHandOver : handleLeave}
+          onPress={mustTransferOwnership ? explainOwnershipTransfer : handleLeave}
         />
       )}
       <ListRow
         icon="trash-outline"
         title={t('settings.deleteAccount.title')}
         isDestructive
-        onPress={mustHandOver ? explainHandOver : handleDeleteAccount}
+        onPress={mustTransferOwnership ? explainOwnershipTransfer : handleDeleteAccount}
       />
       <AppText variant="meta" tone="muted" className="mt-3 text-center">
         {t('settings.version', { version: device.appVersion })}

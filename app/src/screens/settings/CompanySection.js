@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { canEditWorkspace, canOpenTeam } from '@workmark/domain';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow.js';
+import Section from '../../components/Section.js';
 import { useActor } from '../../hooks/useActor.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import Section from './Section.js';
 import { describeTeamSize } from './team/teamMembers.js';
 import { useMembers } from './team/useMembers.js';
 

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import ActionSheet from '../../components/ActionSheet.js';
 import ListRow from '../../components/ListRow.js';
+import Section from '../../components/Section.js';
+import SelectRow from '../../components/SelectRow.js';
 import { useAppServices } from '../../hooks/useAppServices.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { usePendingWork } from '../../hooks/usePendingWork.js';
 import { describePendingWork } from '../../i18n/describePendingWork.js';
 import { formatByteCount } from '../../utils/format.js';
-import Section from './Section.js';
 import { useStorageUsage } from './storage/useStorageUsage.js';
 
 const APPEARANCE_ICONS = { system: 'phone-portrait-outline', light: 'sunny-outline', dark: 'moon-outline' };
@@ -54,28 +53,20 @@ function AppearanceRow() {
   const { settings } = useAppServices();
   const { runAction } = useAsyncAction();
   const currentAppearance = useStore(settings.state, (state) => state.appearance);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const actions = Object.entries(APPEARANCE_ICONS).map(([appearance, icon]) => ({
+
+  const options = Object.entries(APPEARANCE_ICONS).map(([appearance, icon]) => ({
     label: t(`settings.appearance.${appearance}`),
     icon,
     isSelected: appearance === currentAppearance,
     onPress: () => runAction(() => settings.update({ appearance })),
   }));
   return (
-    <>
-      <ListRow
-        icon="contrast-outline"
-        title={t('settings.appearance.title')}
-        subtitle={t(`settings.appearance.${currentAppearance}`)}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <ActionSheet
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-        title={t('settings.appearance.title')}
-        actions={actions}
-      />
-    </>
+    <SelectRow
+      icon="contrast-outline"
+      title={t('settings.appearance.title')}
+      subtitle={t(`settings.appearance.${currentAppearance}`)}
+      options={options}
+    />
   );
 }
 

@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 export async function startServerProcess() {
   const child = fork(new URL('./serverProcess.js', import.meta.url), { execArgv: [] });
   const exit = once(child, 'exit');
-  const runSerially = pLimit(1);
+  const runExclusively = pLimit(1);
 
   async function rejectOnExit() {
     const [exitCode] = await exit;
@@ -29,5 +29,5 @@ export async function startServerProcess() {
   }
 
   const { url } = await receiveMessage();
-  return { url, getSignInCode: (email) => runSerially(requestSignInCode, email), close };
+  return { url, getSignInCode: (email) => runExclusively(requestSignInCode, email), close };
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
-import { buildUnpairMutation } from '../../photos/pairs/pairing.js';
+import { buildUnpairMutation } from '../../../services/photos/pairing.js';
 import NoticeBar from './NoticeBar.js';
 
 /** "Retake" only unpairs `afterPhoto`; the photo stays in the project. */

@@ -1,15 +1,14 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
+import { useAsyncResult } from '../../../hooks/useAsyncResult.js';
+import { useIsAppActive } from '../../../hooks/useIsAppActive.js';
 import { usePlatform } from '../../../hooks/usePlatform.js';
 
-/** The free disk space, or null when unknown. It is read again when `pendingShotCount` or the app state changes. */
+/** The free disk space, or null when unknown. It is read again in the foreground and when `pendingShotCount` changes. */
 export function useFreeByteCount(pendingShotCount) {
-  const { appState, files } = usePlatform();
-  const isActive = useSyncExternalStore(appState.subscribe, appState.isActive);
-  const [freeByteCount, setFreeByteCount] = useState(null);
+  const { files } = usePlatform();
+  const isActive = useIsAppActive();
+  const readFreeByteCount = useCallback(() => files.getFreeByteCount(), [files]);
+  const { value, error } = useAsyncResult(isActive ? readFreeByteCount : null, pendingShotCount);
 
-  useEffect(() => {
-    files.getFreeByteCount().then(setFreeByteCount, () => setFreeByteCount(null));
-  }, [files, isActive, pendingShotCount]);
-
-  return freeByteCount;
+  return error ? null : value;
 }

@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
 import ListRow from '../../../components/ListRow.js';
+import ProjectRow from '../../../components/projects/ProjectRow.js';
+import ReportRow from '../../../components/reports/ReportRow.js';
 import SectionLabel from '../../../components/SectionLabel.js';
 import { LAYOUT } from '../../../constants/theme.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { formatAddress } from '../../../utils/format.js';
-import ProjectRow from '../../projects/ProjectRow.js';
-import ReportRow from '../../reports/ReportRow.js';
 import { buildHistoryItems } from './buildHistoryItems.js';
 
 const CONTENT_STYLE = { paddingHorizontal: LAYOUT.gutter, paddingBottom: LAYOUT.gutter };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { canDeleteRecords } from '@workmark/domain';
 import { useTranslation } from 'react-i18next';
-import RecordMenu from '../../../components/records/RecordMenu.js';
+import ActionMenu from '../../../components/ActionMenu.js';
 import { useActor } from '../../../hooks/useActor.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { listCustomerRecords } from '../../../utils/searchIndexes.js';
@@ -33,5 +33,5 @@ export default function CustomerMenu({ customer: { id: customerId, name }, onDel
       onPress: requestDeletion,
     },
   ];
-  return <RecordMenu label={t('customers.menu.open')} title={name} actions={actions} />;
+  return <ActionMenu label={t('customers.menu.open')} title={name} actions={actions} />;
 }

@@ -3,11 +3,11 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Chip from '../../../components/Chip.js';
+import CaptionField from '../../../components/photos/CaptionField.js';
 import SwitchRow from '../../../components/SwitchRow.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
-import CaptionField from '../captions/CaptionField.js';
 
 /** Wraps on a tablet. On a phone it is one row that opens scrolled to the selected stage. */
 function StageChips({ stage, onStageChange }) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../../components/ListRow.js';
 import PhotoThumbnail from '../../../components/photos/PhotoThumbnail.js';
-import { canTakeAfterPhoto } from '../pairs/pairing.js';
+import { canTakeAfterPhoto } from '../../../services/photos/pairing.js';
 
 /** Opens the comparison of each of `pairs`, or offers to take the after photo when there is none. */
 export default function PairRows({ photo, pairs }) {

@@ -7,7 +7,7 @@ import MarkupOverlay from '../../../components/photos/MarkupOverlay.js';
 import OverlayLabel from '../../../components/photos/OverlayLabel.js';
 import PhotoFrame from '../../../components/photos/PhotoFrame.js';
 import PhotoImage from '../../../components/photos/PhotoImage.js';
-import { useLargePhotoUri } from '../../../components/photos/useLargePhotoUri.js';
+import { useLargePhotoUri } from '../../../hooks/useLargePhotoUri.js';
 import { usePhotoUri } from '../../../hooks/usePhotoUri.js';
 import { getPhotoTitle } from '../getPhotoTitle.js';
 

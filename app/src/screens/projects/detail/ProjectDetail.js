@@ -5,7 +5,6 @@ import DeletedRecordState from '../../../components/records/DeletedRecordState.j
 import ScreenHeader from '../../../components/ScreenHeader.js';
 import { useProjectPhotos } from '../../../hooks/useProjectPhotos.js';
 import { useRecords } from '../../../hooks/useRecords.js';
-import ReportList from '../../reports/ReportList.js';
 import ImportProgress from '../import/ImportProgress.js';
 import { usePhotoImport } from '../import/usePhotoImport.js';
 import SelectionActions from '../selection/SelectionActions.js';
@@ -17,6 +16,7 @@ import ProjectActions from './ProjectActions.js';
 import ProjectMenu from './ProjectMenu.js';
 import ProjectSummary from './ProjectSummary.js';
 import ProjectTabs from './ProjectTabs.js';
+import ReportsTab from './ReportsTab.js';
 
 /** The content of Project Detail, as a screen or, with `isPane`, beside the list. `onClose` leaves a deleted project. */
 export default function ProjectDetail({ projectId, isPane = false, onClose }) {
@@ -78,7 +78,7 @@ export default function ProjectDetail({ projectId, isPane = false, onClose }) {
         <ScrollView className="flex-1">
           {scrollingHeader}
           <View className="px-gutter pb-gutter pt-3">
-            {selectedTab === 'reports' ? <ReportList projectId={projectId} /> : <DetailsTab project={project} />}
+            {selectedTab === 'reports' ? <ReportsTab projectId={projectId} /> : <DetailsTab project={project} />}
           </View>
         </ScrollView>
       )}

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { canDeleteRecords, canExportEvidence, LIMITS } from '@workmark/domain';
 import { useTranslation } from 'react-i18next';
-import RecordMenu from '../../../components/records/RecordMenu.js';
+import ActionMenu from '../../../components/ActionMenu.js';
 import { useActor } from '../../../hooks/useActor.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
 import { useToast } from '../../../hooks/useToast.js';
+import { useUndoableCommit } from '../../../hooks/useUndoableCommit.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
-import { useUndoableCommit } from '../useUndoableCommit.js';
 import { useProjectCounts } from './useProjectCounts.js';
 
 export default function ProjectMenu({ project, deletedPhotoCount, onImport, onDeleted }) {
@@ -93,5 +93,5 @@ export default function ProjectMenu({ project, deletedPhotoCount, onImport, onDe
     },
   ];
 
-  return <RecordMenu label={t('projects.menu.open')} title={title} actions={actions} />;
+  return <ActionMenu label={t('projects.menu.open')} title={title} actions={actions} />;
 }

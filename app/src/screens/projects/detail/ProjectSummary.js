@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Icon from '../../../components/Icon.js';
+import StatusBadge from '../../../components/projects/StatusBadge.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { formatAddress } from '../../../utils/format.js';
-import StatusBadge from '../StatusBadge.js';
 
 const MAX_HEADLINE_LENGTH = 45;
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner.js';
-import ProgressCard from '../../../components/records/ProgressCard.js';
+import OfflineBanner from '../../../components/OfflineBanner.js';
+import ProgressCard from '../../../components/ProgressCard.js';
 import { getErrorMessage } from '../../../i18n/getErrorMessage.js';
 import { formatByteCount } from '../../../utils/format.js';
 
@@ -25,10 +26,8 @@ export default function ExportStatus({ run, byteCount, isOffline }) {
       />
     );
   }
-  if (isOffline) return <Banner icon="cloud-offline-outline" message={t('sharing.export.offline')} />;
-  return (
-    run.status === 'failed' && (
-      <Banner tone="danger" title={t('sharing.export.failed')} message={getErrorMessage(run.error)} />
-    )
-  );
+  if (isOffline) return <OfflineBanner message={t('sharing.export.offline')} />;
+  if (run.status !== 'failed') return null;
+
+  return <Banner tone="danger" title={t('sharing.export.failed')} message={getErrorMessage(run.error)} />;
 }

@@ -6,11 +6,11 @@ import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
 import Card from '../../../components/Card.js';
 import Icon from '../../../components/Icon.js';
+import AddressFields from '../../../components/records/AddressFields.js';
 import SectionLabel from '../../../components/SectionLabel.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { formatAddress } from '../../../utils/format.js';
 import { listCustomerRecords } from '../../../utils/searchIndexes.js';
-import AddressFields from '../../customers/AddressFields.js';
 import { findCustomerByName } from './projectForm.js';
 
 const COLLAPSED_SITE_COUNT = 4;

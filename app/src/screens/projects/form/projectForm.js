@@ -3,10 +3,10 @@ import { allowBlank, customerSchema, idSchema, projectSchema, siteSchema } from 
 import { z } from 'zod';
 import { getNextReference } from '../../../services/store/selectors.js';
 import { formatAddress } from '../../../utils/format.js';
+import { ADDRESS_FIELDS, getAddressValues } from '../../../utils/formValues.js';
 import { getChangedFields } from '../../../utils/getChangedFields.js';
 import { searchEntries } from '../../../utils/search.js';
 import { listActiveRecords, listCustomerRecords } from '../../../utils/searchIndexes.js';
-import { ADDRESS_FIELDS, getAddressValues } from '../../customers/formValues.js';
 
 const MAX_SUGGESTION_COUNT = 3;
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import ProgressCard from '../../../components/records/ProgressCard.js';
+import ProgressCard from '../../../components/ProgressCard.js';
 
 export default function ImportProgress({ progress }) {
   const { t } = useTranslation();

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Badge from '../../../components/Badge.js';
 import Card from '../../../components/Card.js';
+import ProjectCover from '../../../components/projects/ProjectCover.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { usePlatform } from '../../../hooks/usePlatform.js';
 import { useRecords } from '../../../hooks/useRecords.js';
-import ProjectCover from './ProjectCover.js';
 import StageBar from './StageBar.js';
 
 const NARROW_WINDOW_WIDTH = 360;

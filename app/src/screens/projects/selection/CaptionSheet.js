@@ -6,7 +6,7 @@ import FormField from '../../../components/FormField.js';
 import Sheet from '../../../components/Sheet.js';
 import { useAppForm } from '../../../hooks/useAppForm.js';
 import { useCloseSheet } from '../../../hooks/useCloseSheet.js';
-import { buildAnnotationEdit } from './bulkEdits.js';
+import { buildAnnotationEdit } from '../../../services/photos/bulkEdits.js';
 
 const captionFormSchema = annotationSchema.pick({ caption: true });
 

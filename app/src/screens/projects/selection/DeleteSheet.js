@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner.js';
 import ConfirmSheet from '../../../components/ConfirmSheet.js';
 import { useActor } from '../../../hooks/useActor.js';
-import { buildDeletion } from './bulkEdits.js';
+import { buildDeletion } from '../../../services/photos/bulkEdits.js';
 
 /** Deletes those of `photos` that the user's role allows, and says how many it leaves. */
 export default function DeleteSheet({ photos, onApply, onClose }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import ActionSheet from '../../../components/ActionSheet.js';
-import { buildAnnotationEdit } from './bulkEdits.js';
+import { buildAnnotationEdit } from '../../../services/photos/bulkEdits.js';
 
 const OPTIONS = [
   { isIncluded: true, icon: 'eye-outline', labelKey: 'include', messageKey: 'included' },

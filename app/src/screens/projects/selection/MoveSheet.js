@@ -2,10 +2,10 @@ import { canMovePhoto } from '@workmark/domain';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner.js';
 import ConfirmSheet from '../../../components/ConfirmSheet.js';
+import ProjectPicker from '../../../components/projects/ProjectPicker.js';
 import Sheet from '../../../components/Sheet.js';
 import { useActor } from '../../../hooks/useActor.js';
-import { buildMove } from './bulkEdits.js';
-import ProjectPicker from './ProjectPicker.js';
+import { buildMove } from '../../../services/photos/bulkEdits.js';
 
 /** Moves those of `photos` that the user's role allows out of `projectId`, and says how many it leaves. */
 export default function MoveSheet({ projectId, photos, onApply, onClose }) {

@@ -5,7 +5,7 @@ import AppText from '../../../components/AppText.js';
 import BottomBar from '../../../components/BottomBar.js';
 import Icon from '../../../components/Icon.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
-import { useUndoableCommit } from '../useUndoableCommit.js';
+import { useUndoableCommit } from '../../../hooks/useUndoableCommit.js';
 import CaptionSheet from './CaptionSheet.js';
 import DeleteSheet from './DeleteSheet.js';
 import InclusionSheet from './InclusionSheet.js';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ActionSheet from '../../../components/ActionSheet.js';
 import { useTheme } from '../../../hooks/useTheme.js';
-import { buildAnnotationEdit } from './bulkEdits.js';
+import { buildAnnotationEdit } from '../../../services/photos/bulkEdits.js';
 
 function StageTile({ stage }) {
   const { colours } = useTheme();

@@ -80,7 +80,7 @@ export default function ReportForm({ projectId, photos }) {
         name="title"
         label={t('reports.builder.titleLabel')}
         characterLimit={LIMITS.titleLength}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <SelectedPhotosCard
         photos={selectedPhotos}

@@ -45,7 +45,7 @@ export default function SignOffSheet({ isVisible, onSign, onClose }) {
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
-          returnKeyType="done"
+          enterKeyHint="done"
         />
         <View className="gap-1.5">
           <AppText variant="label" tone="muted" aria-hidden>

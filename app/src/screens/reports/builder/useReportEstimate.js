@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
+import { useAsyncResult } from '../../../hooks/useAsyncResult.js';
 import { useSyncState } from '../../../hooks/useSyncState.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
 
@@ -9,24 +10,15 @@ import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
 export function useReportEstimate({ projectId, photos, options, isEnabled }) {
   const { reports } = useWorkspaceServices();
   const canDownload = useSyncState((state) => state.connection === 'online');
-  // The previous result stays while the next is measured, so an upload that finishes makes nothing flicker.
-  const [result, setResult] = useState(null);
   const { quality } = options;
+  const resolveImages = useCallback(
+    (signal) => reports.resolveImages({ photos, quality, canDownload, signal }),
+    [reports, photos, quality, canDownload],
+  );
+  const { value: images, error } = useAsyncResult(isEnabled ? resolveImages : null);
 
-  useEffect(() => {
-    if (!isEnabled) return undefined;
-    const controller = new AbortController();
-    const { signal } = controller;
-    reports.resolveImages({ photos, quality, canDownload, signal }).then(
-      (images) => setResult({ images }),
-      (error) => !signal.aborted && setResult({ error }),
-    );
-    return () => controller.abort();
-  }, [reports, photos, quality, canDownload, isEnabled]);
-
-  if (!result) return { status: 'loading' };
-  const { images, error } = result;
   if (error) return { status: 'error', error };
+  if (!images) return { status: 'loading' };
   return {
     status: 'ready',
     pageCount: reports.countPages({ projectId, photos, options, images }),

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
+import { useAsyncResult } from '../../../hooks/useAsyncResult.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
 
@@ -6,19 +7,8 @@ import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
 export function useReportLinks(reportId) {
   const { reportLinks } = useWorkspaceServices();
   const lastSyncedAt = useRecords((state) => state.lastSyncedAt);
-  const [result, setResult] = useState({ links: null, error: null });
-  const [reloadCount, setReloadCount] = useState(0);
+  const loadLinks = useCallback(() => reportLinks.listLinks(reportId), [reportLinks, reportId]);
+  const { value, error, reload } = useAsyncResult(loadLinks, lastSyncedAt);
 
-  useEffect(() => {
-    let isCurrent = true;
-    reportLinks.listLinks(reportId).then(
-      (links) => isCurrent && setResult({ links, error: null }),
-      (error) => isCurrent && setResult(({ links }) => ({ links, error })),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [reportLinks, reportId, lastSyncedAt, reloadCount]);
-
-  return { ...result, reload: () => setReloadCount((count) => count + 1) };
+  return { links: value, error, reload };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useSyncState } from '../../../hooks/useSyncState.js';
+import { useIsOffline } from '../../../hooks/useIsOffline.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
 
 const LOADING_STATE = { status: 'loading', progress: null };
@@ -10,9 +10,9 @@ const LOADING_STATE = { status: 'loading', progress: null };
  */
 export function useReportPdf({ id, pdfRemoteKey }) {
   const { reports } = useWorkspaceServices();
-  const isOffline = useSyncState((state) => state.connection === 'offline');
+  const isOffline = useIsOffline();
   const [pdf, setPdf] = useState(LOADING_STATE);
-  const [attemptCount, setAttemptCount] = useState(0);
+  const [attemptIndex, setAttemptIndex] = useState(0);
 
   useEffect(() => {
     const controller = new AbortController();
@@ -26,11 +26,11 @@ export function useReportPdf({ id, pdfRemoteKey }) {
       (error) => updatePdf({ status: 'error', error }),
     );
     return () => controller.abort();
-  }, [reports, id, pdfRemoteKey, isOffline, attemptCount]);
+  }, [reports, id, pdfRemoteKey, isOffline, attemptIndex]);
 
   function reload() {
     setPdf(LOADING_STATE);
-    setAttemptCount(attemptCount + 1);
+    setAttemptIndex(attemptIndex + 1);
   }
 
   return { ...pdf, reload };

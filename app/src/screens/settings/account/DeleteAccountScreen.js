@@ -14,11 +14,11 @@ import { getErrorCode } from '../../../services/errors.js';
 import { sumPendingWork } from './sumPendingWork.js';
 
 /**
- * `deletedCompany` names the open workspace when the user is its only member. This device does not know the members
+ * `deletedWorkspaceName` names the open workspace when the user is its only member. This device does not know the members
  * of the user's other workspaces, so it offers a field for each one they own; the server decides which it needs.
  */
 export default function DeleteAccountScreen({ route }) {
-  const deletedCompany = route.params?.deletedCompany;
+  const deletedWorkspaceName = route.params?.deletedWorkspaceName;
   const { t } = useTranslation();
   const { session } = useAppServices();
   const { showToast } = useToast();
@@ -30,7 +30,7 @@ export default function DeleteAccountScreen({ route }) {
   const [typedNames, setTypedNames] = useState({});
   const [isConfirmationMissing, setIsConfirmationMissing] = useState(false);
   // A refusal can also mean that the open workspace lost its other members since the last sync.
-  const isOpenWorkspaceCovered = Boolean(deletedCompany) || !isConfirmationMissing;
+  const isOpenWorkspaceCovered = Boolean(deletedWorkspaceName) || !isConfirmationMissing;
   const otherOwnerships = ownerships.filter(
     ({ workspaceId }) => workspaceId !== openWorkspaceId || !isOpenWorkspaceCovered,
   );
@@ -74,15 +74,15 @@ export default function DeleteAccountScreen({ route }) {
       {pendingWork && (
         <Banner icon="cloud-upload-outline" message={t('settings.deleteAccount.pendingWork', { work: pendingWork })} />
       )}
-      {deletedCompany ? (
+      {deletedWorkspaceName ? (
         <>
           <Banner
             tone="danger"
             icon="warning-outline"
-            title={t('settings.deleteAccount.soleMemberTitle', { company: deletedCompany })}
+            title={t('settings.deleteAccount.soleMemberTitle', { company: deletedWorkspaceName })}
             message={t('settings.deleteAccount.soleMemberMessage')}
           />
-          <TextField {...getNameFieldProps(openWorkspaceId, deletedCompany)} />
+          <TextField {...getNameFieldProps(openWorkspaceId, deletedWorkspaceName)} />
         </>
       ) : (
         <Banner tone="neutral" icon="business-outline" message={t('settings.deleteAccount.recordsKept')} />

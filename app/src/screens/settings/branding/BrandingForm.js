@@ -12,6 +12,7 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
+import { getTextValues } from '../../../utils/formValues.js';
 import { getChangedFields } from '../../../utils/getChangedFields.js';
 import { getNextFieldProps } from '../../../utils/getNextFieldProps.js';
 import AccentColourField from './AccentColourField.js';
@@ -21,9 +22,7 @@ import { useLogoDraft } from './useLogoDraft.js';
 
 const formSchema = brandingSchema.omit({ logoKey: true });
 
-function getFormValues(workspace) {
-  return Object.fromEntries(Object.keys(formSchema.shape).map((name) => [name, workspace[name] ?? '']));
-}
+const FIELD_NAMES = Object.keys(formSchema.shape);
 
 export default function BrandingForm({ isOnboarding }) {
   const { t } = useTranslation();
@@ -33,7 +32,7 @@ export default function BrandingForm({ isOnboarding }) {
   const workspace = useRecords((state) => state.workspace);
   // Changes are measured from the record as opened, so saving keeps what a colleague changed meanwhile.
   const [initialWorkspace] = useState(workspace);
-  const form = useAppForm({ schema: formSchema, defaultValues: getFormValues(initialWorkspace) });
+  const form = useAppForm({ schema: formSchema, defaultValues: getTextValues(initialWorkspace, FIELD_NAMES) });
   const { control, formState } = form;
   const logoDraft = useLogoDraft(form);
   const { allowLeave } = useDiscardGuard(formState.isDirty || logoDraft.change !== undefined);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { SHADOWS } from '../../../constants/theme.js';
 import { getAccentColours } from '../../../reports/accentColours.js';
-import { joinDetails } from '../../../utils/format.js';
+import { listCompanyDetails } from '../../../reports/layOutCover.js';
 
 const LOGO_HEIGHT = 36;
 const LOGO_MAX_WIDTH = 76;
@@ -33,9 +33,7 @@ function SampleLogo({ uri }) {
 /** The top of a report's first page, drawn from the current values of the form's `control`. */
 export default function SampleHeader({ control, companyName, logoUri }) {
   const { t } = useTranslation();
-  const { accentColour, address, phone, email, website, regNumber } = useWatch({ control });
-  const registration = regNumber && t('branding.sampleRegNumber', { number: regNumber });
-  const detailLines = [address, joinDetails([phone, email]), joinDetails([website, registration])].filter(Boolean);
+  const branding = useWatch({ control });
 
   return (
     <View
@@ -50,14 +48,14 @@ export default function SampleHeader({ control, companyName, logoUri }) {
             {companyName}
           </PaperText>
           <View className="max-w-[150px]">
-            {detailLines.map((line, index) => (
+            {listCompanyDetails(branding).map((line, index) => (
               <PaperText key={index} className="text-right text-[8px] leading-[11px] text-paper-secondary">
                 {line}
               </PaperText>
             ))}
           </View>
         </View>
-        <View className="h-[3px]" style={{ backgroundColor: getAccentColours(accentColour).rule }} />
+        <View className="h-[3px]" style={{ backgroundColor: getAccentColours(branding.accentColour).rule }} />
         <PaperText className="text-[17px] text-paper-ink" style={{ fontWeight: 'bold' }}>
           {t('branding.sampleTitle')}
         </PaperText>

@@ -6,6 +6,7 @@ import FormField from '../../../components/FormField.js';
 import FormScreen from '../../../components/FormScreen.js';
 import Icon from '../../../components/Icon.js';
 import ListRow from '../../../components/ListRow.js';
+import OfflineBanner from '../../../components/OfflineBanner.js';
 import SectionLabel from '../../../components/SectionLabel.js';
 import { EMAIL_INPUT_PROPS } from '../../../constants/inputProps.js';
 import { ROLE_ICONS } from '../../../constants/roleIcons.js';
@@ -16,7 +17,6 @@ import { useToast } from '../../../hooks/useToast.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
 import { getErrorMessage } from '../../../i18n/getErrorMessage.js';
 import RestrictedScreen from '../RestrictedScreen.js';
-import OfflineNotice from './OfflineNotice.js';
 
 function RoleField({ control }) {
   const { t } = useTranslation();
@@ -84,7 +84,7 @@ export default function InviteScreen({ navigation }) {
         isSubmitting={formState.isSubmitting}
         onSubmit={handleInvite}
       >
-        <OfflineNotice />
+        <OfflineBanner message={t('team.offline')} />
         <FormField
           control={control}
           name="email"

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import BottomBar from '../../../components/BottomBar.js';
 import Button from '../../../components/Button.js';
 import EmptyState from '../../../components/EmptyState.js';
+import OfflineBanner from '../../../components/OfflineBanner.js';
 import Screen from '../../../components/Screen.js';
 import ScreenHeader from '../../../components/ScreenHeader.js';
 import ScrollColumn from '../../../components/ScrollColumn.js';
+import Section from '../../../components/Section.js';
 import { useActor } from '../../../hooks/useActor.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
 import RestrictedScreen from '../RestrictedScreen.js';
-import Section from '../Section.js';
 import MemberRow from './MemberRow.js';
 import MemberSheets from './MemberSheets.js';
-import OfflineNotice from './OfflineNotice.js';
 import { describeTeamSize, groupMembersByStatus } from './teamMembers.js';
 import { useMembers } from './useMembers.js';
 
@@ -33,7 +33,7 @@ export default function TeamScreen({ navigation }) {
       <Screen>
         <ScreenHeader title={t('team.title')} subtitle={describeTeamSize(members)} />
         <ScrollColumn bottomOffset={0}>
-          <OfflineNotice />
+          <OfflineBanner message={t('team.offline')} />
           {groupMembersByStatus(members).map((group) => (
             <Section key={group.status} title={t(`team.sections.${group.status}`)}>
               {group.members.map((member) => (

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import ProjectPicker from '../../../components/projects/ProjectPicker.js';
 import Sheet from '../../../components/Sheet.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
 import { listCreatedPhotoIds } from '../../../services/store/selectors.js';
-import ProjectPicker from '../../projects/selection/ProjectPicker.js';
 
 /** Files the photos of a rejected `group` in a project that the user picks. */
 export default function MoveRejectedPhotosSheet({ group, onClose }) {

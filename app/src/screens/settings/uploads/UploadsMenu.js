@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ActionSheet from '../../../components/ActionSheet.js';
-import IconButton from '../../../components/IconButton.js';
+import ActionMenu from '../../../components/ActionMenu.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useSavePhotos } from '../../../hooks/useSavePhotos.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
@@ -11,7 +9,6 @@ export default function UploadsMenu({ rows }) {
   const { t } = useTranslation();
   const { fileSharing, paths, store, uploads } = useWorkspaceServices();
   const { runAction } = useAsyncAction();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const photos = listSavablePhotos(rows, paths);
   const { savePhotos } = useSavePhotos(() => fileSharing.saveFiles(photos));
   const failedTaskIds = rows.filter(({ task }) => task?.errorCode).map(({ task }) => task.id);
@@ -34,16 +31,7 @@ export default function UploadsMenu({ rows }) {
       icon: 'download-outline',
       onPress: savePhotos,
     },
-  ].filter(Boolean);
+  ];
 
-  return (
-    <>
-      {actions.length > 0 && (
-        <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={() => setIsSheetVisible(true)} />
-      )}
-      {isSheetVisible && (
-        <ActionSheet isVisible onClose={() => setIsSheetVisible(false)} title={t('uploads.title')} actions={actions} />
-      )}
-    </>
-  );
+  return <ActionMenu label={t('common.more')} title={t('uploads.title')} actions={actions} />;
 }

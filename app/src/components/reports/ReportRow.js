@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useRecords } from '../../hooks/useRecords.js';
+import { useReportDetails } from '../../hooks/useReportDetails.js';
+import { joinDetails } from '../../utils/format.js';
+import AppText from '../AppText.js';
+import Badge from '../Badge.js';
+import ListRow from '../ListRow.js';
+
+/** `showProject` adds the project's reference, for a list that spans projects. */
+export default function ReportRow({ report, showProject = false }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { origin, contents } = useReportDetails(report);
+  const reference = useRecords((state) => state.projects.get(report.projectId)?.reference);
+  const uploadState = useRecords((state) => state.uploadTasks.get(report.id)?.uploadState);
+
+  const title = joinDetails([showProject && reference, report.title]);
+  const badges = listBadges(report, uploadState, t);
+  return (
+    <ListRow
+      icon="document-text-outline"
+      title={title}
+      subtitle={origin}
+      accessibilityLabel={[title, ...badges.map((badge) => badge.label), origin, contents].join(', ')}
+      onPress={() => navigation.navigate('ReportPreview', { reportId: report.id })}
+    >
+      <AppText variant="meta" tone="secondary">
+        {contents}
+      </AppText>
+      <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+        {badges.map((badge) => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+      </View>
+    </ListRow>
+  );
+}
+
+function listBadges({ version, previousVersion, signedBy, pdfRemoteKey }, uploadState, t) {
+  const badges = [{ label: t('reports.list.version', { version }) }];
+  if (previousVersion) badges.push({ label: t('reports.list.renumbered', { version: previousVersion }), tone: 'info' });
+  if (signedBy) badges.push({ label: t('reports.list.signed'), icon: 'checkmark', tone: 'success' });
+
+  if (pdfRemoteKey || uploadState === 'uploaded') return badges;
+  if (uploadState === 'failed')
+    return [...badges, { label: t('reports.list.uploadFailed'), icon: 'alert-circle-outline', tone: 'danger' }];
+  return [...badges, { label: t('reports.list.waitingToUpload'), icon: 'cloud-upload-outline', tone: 'warning' }];
+}
