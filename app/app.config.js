@@ -5,7 +5,8 @@ const ACCENT_COLOUR = '#F2C31B';
 const CAMERA_PERMISSION_TEXT = 'Workmark uses the camera to take photos of your work for the job record.';
 const LOCATION_PERMISSION_TEXT =
   'Workmark records where each photo was taken, so your reports show you were on site. It only checks while the camera is open.';
-const PHOTOS_PERMISSION_TEXT = 'Workmark opens your photos so you can choose a company logo or add pictures to a job.';
+const PHOTOS_PERMISSION_TEXT =
+  'Workmark opens your photos so you can choose a company logo or add photos to a project.';
 const LOCAL_NETWORK_PERMISSION_TEXT = 'Workmark connects to your company’s server when it is on the same network.';
 // Never shown. expo-location links Core Motion whatever its options, and App Store Connect refuses a binary that
 // does so without this text (https://github.com/expo/expo/issues/49319).

@@ -86,7 +86,7 @@ test('saves a shot that a full disk refused once there is space', async ({ devic
   await startInCamera(device);
   await takePhotoAsDiskFills(device);
   await expect(page.getByText('1 photo not saved yet')).toBeVisible();
-  await expect(page.getByText('This phone is out of space.')).toBeVisible();
+  await expect(page.getByText('This device is out of space.')).toBeVisible();
 
   await device.setSwitches({ storage: 'normal' });
   await getButton(page, 'Try again').click();

@@ -119,7 +119,7 @@ test('the customer signs on the screen, and the report prints their name and the
 test('a photo still on another phone is announced, then printed as "image unavailable"', async ({ device, page }) => {
   await device.startSignedIn({ projects: [{ photos: [{}, { isUploaded: false }] }] });
   await openBuilder(device);
-  await expect(page.getByText(/^1 photo isn’t on this phone/)).toBeVisible();
+  await expect(page.getByText(/^1 photo isn’t on this device/)).toBeVisible();
 
   await getButton(page, 'Generate').click();
   await getButton(page, 'Generate anyway').click();

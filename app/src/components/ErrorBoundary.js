@@ -16,8 +16,8 @@ export default class ErrorBoundary extends Component {
     return (
       <Screen>
         <ErrorState
-          message={t('auth.crash.message')}
-          action={{ label: t('auth.crash.restart'), onPress: () => this.setState({ hasError: false }) }}
+          message={t('errors.crash.message')}
+          action={{ label: t('errors.crash.restart'), onPress: () => this.setState({ hasError: false }) }}
         />
       </Screen>
     );

@@ -19,7 +19,7 @@ export default function SaveAndShareBar({ savedMessage, onSave, onShare }) {
     <BottomBar isNarrow>
       <Button
         variant="secondary"
-        label={t('reports.preview.save')}
+        label={t('common.saveToDevice')}
         onPress={() => runAction(saveFile)}
         className="shrink grow"
       />

@@ -24,13 +24,13 @@ export default function SyncChip() {
   const connection = useSyncState((state) => state.connection);
   const hasCompletedFirstSync = useRecords((state) => state.hasCompletedFirstSync);
   const { status, count } = getSyncStatus({ pendingWork, connection, hasCompletedFirstSync });
-  const label = t(`projects.sync.${status}`, { count });
+  const label = t(`sync.status.${status}`, { count });
 
   return (
     <Chip
       label={label}
       icon={STATUS_ICONS[status]}
-      accessibilityLabel={t('projects.sync.label', { status: label })}
+      accessibilityLabel={t('sync.status.label', { status: label })}
       onPress={() => navigation.navigate('Uploads')}
     />
   );

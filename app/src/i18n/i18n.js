@@ -13,6 +13,7 @@ import { projects } from './en/projects.js';
 import { reports } from './en/reports.js';
 import { settings } from './en/settings.js';
 import { sharing } from './en/sharing.js';
+import { sync } from './en/sync.js';
 import { team } from './en/team.js';
 import { uploads } from './en/uploads.js';
 
@@ -30,6 +31,7 @@ const translation = {
   reports,
   settings,
   sharing,
+  sync,
   team,
   uploads,
 };

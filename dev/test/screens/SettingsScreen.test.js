@@ -41,7 +41,7 @@ describe('Branding', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByText(/This phone is out of space/)).toBeOnTheScreen();
+    expect(await screen.findByText(/This device is out of space/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Footer text')).toHaveDisplayValue('Guaranteed for 12 months');
   });
 
@@ -101,7 +101,7 @@ describe('Uploads', () => {
     await renderApp(device, { route: 'Uploads' });
 
     await pressButton('More actions');
-    await pressButton('Save photos to this phone');
+    await pressButton('Save photos to this device');
 
     await screen.findByText('Photos saved');
     expect(device.controls.savedFiles).toMatchObject([{ fileName: '1 Kitchen rewire.jpg' }]);

@@ -73,7 +73,7 @@ export const scenarios = [
   createSwitchScenario({
     name: 'camera-low-storage',
     switches: { storage: 'low', locationSignal: 'none' },
-    expectedText: 'Phone nearly full',
+    expectedText: 'Device nearly full',
   }),
   createSwitchScenario({
     name: 'camera-failed',

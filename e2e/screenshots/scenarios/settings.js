@@ -161,7 +161,7 @@ export const scenarios = [
       await device.startSignedIn();
       await device.setSwitches({ isAirplaneMode: true });
       await openSettingsRow(page, 'Team');
-      await page.getByText('Changing the team needs signal').waitFor();
+      await page.getByText('Changing the team needs a connection').waitFor();
     },
   },
   {

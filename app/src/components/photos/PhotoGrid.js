@@ -21,7 +21,7 @@ function PhotoRow({ item: { stage, startIndex, photos }, columnCount, selectedId
           {photo && (
             <PhotoTile
               photo={photo}
-              label={t('projects.grid.tile', {
+              label={t('photos.grid.tile', {
                 stage: t(`common.stages.${stage}`),
                 position: startIndex + columnIndex + 1,
               })}

@@ -23,7 +23,7 @@ function WaitingPlaceholder() {
     <View className="flex-1 items-center justify-center gap-0.5 px-1.5">
       <Icon name="time-outline" size={22} tone="muted" />
       <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.15} className="text-center">
-        {t('projects.grid.waiting')}
+        {t('photos.grid.waiting')}
       </AppText>
     </View>
   );
@@ -53,9 +53,9 @@ function PhotoTile({ photo, label, isSelected, onPress, onLongPress }) {
   const labelParts = [
     label,
     caption,
-    uploadState !== 'uploaded' && t(`projects.grid.uploadStates.${uploadState}`),
-    isImported && t('projects.grid.imported'),
-    !includeInReport && t('projects.grid.excluded'),
+    uploadState !== 'uploaded' && t(`photos.grid.uploadStates.${uploadState}`),
+    isImported && t('photos.grid.imported'),
+    !includeInReport && t('photos.grid.excluded'),
   ];
 
   return (
@@ -70,7 +70,7 @@ function PhotoTile({ photo, label, isSelected, onPress, onLongPress }) {
       {uploadState === 'waiting' ? <WaitingPlaceholder /> : <PhotoImage photo={photo} />}
       <View className="absolute right-[5px] top-[5px]">
         {uploadState in UPLOAD_ICONS && <StatusIcon name={UPLOAD_ICONS[uploadState]} />}
-        {uploadState === 'failed' && <Badge tone="danger" icon="alert-circle" label={t('projects.grid.failed')} />}
+        {uploadState === 'failed' && <Badge tone="danger" icon="alert-circle" label={t('photos.grid.failed')} />}
       </View>
       <View className="absolute bottom-[5px] left-[5px] flex-row gap-0.5">
         {Boolean(caption) && <StatusIcon name="chatbox-ellipses-outline" />}

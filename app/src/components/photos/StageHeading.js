@@ -27,8 +27,8 @@ export default function StageHeading({ stage, photoCount, isSelected, onToggle }
       {onToggle && (
         <Button
           variant="link"
-          label={t(isSelected ? 'projects.grid.deselectAll' : 'projects.grid.selectAll')}
-          accessibilityLabel={t(isSelected ? 'projects.grid.deselectStage' : 'projects.grid.selectStage', {
+          label={t(isSelected ? 'common.deselectAll' : 'common.selectAll')}
+          accessibilityLabel={t(isSelected ? 'photos.grid.deselectStage' : 'photos.grid.selectStage', {
             stage: stageName,
           })}
           onPress={onToggle}

@@ -27,7 +27,7 @@ export default function AddressFields({ form, namePrefix = '' }) {
       <FormField
         {...getFieldProps('line2')}
         {...getNextFieldProps(form, `${namePrefix}town`)}
-        placeholder={t('customers.form.optional')}
+        placeholder={t('common.optional')}
       />
       <View className="flex-row gap-3">
         <FormField

@@ -8,7 +8,7 @@ export default function DeletedRecordState({ onClose, ...emptyStateProps }) {
     <EmptyState
       icon="trash-outline"
       tone="neutral"
-      message={t('projects.deletedMessage')}
+      message={t('common.deletedMessage')}
       action={{ label: t('common.close'), onPress: onClose }}
       {...emptyStateProps}
     />

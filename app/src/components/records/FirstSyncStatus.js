@@ -36,8 +36,8 @@ export default function FirstSyncStatus({ isListEmpty }) {
     return (
       <Banner
         icon="cloud-offline-outline"
-        title={t('projects.firstSync.failedTitle')}
-        message={t('projects.firstSync.failedMessage')}
+        title={t('sync.firstSync.failedTitle')}
+        message={t('sync.firstSync.failedMessage')}
         action={{ label: t('common.tryAgain'), onPress: sync.syncNow }}
         className="my-1.5"
       />
@@ -46,8 +46,8 @@ export default function FirstSyncStatus({ isListEmpty }) {
   return (
     <View className="gap-3 py-1.5">
       <ProgressCard
-        title={t('projects.firstSync.title')}
-        detail={hasTotalCount ? t('projects.firstSync.progress', progress) : null}
+        title={t('sync.firstSync.title')}
+        detail={hasTotalCount ? t('sync.firstSync.progress', progress) : null}
         progress={hasTotalCount ? progress.receivedCount / progress.totalCount : 0}
       />
       {isListEmpty && Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => <SkeletonRow key={index} />)}

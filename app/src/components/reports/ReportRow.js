@@ -8,6 +8,17 @@ import AppText from '../AppText.js';
 import Badge from '../Badge.js';
 import ListRow from '../ListRow.js';
 
+function listBadges({ version, previousVersion, signedBy, pdfRemoteKey }, uploadState, t) {
+  const badges = [{ label: t('reports.list.version', { version }) }];
+  if (previousVersion) badges.push({ label: t('reports.list.renumbered', { version: previousVersion }), tone: 'info' });
+  if (signedBy) badges.push({ label: t('reports.list.signed'), icon: 'checkmark', tone: 'success' });
+
+  if (pdfRemoteKey || uploadState === 'uploaded') return badges;
+  if (uploadState === 'failed')
+    return [...badges, { label: t('reports.list.uploadFailed'), icon: 'alert-circle-outline', tone: 'danger' }];
+  return [...badges, { label: t('reports.list.waitingToUpload'), icon: 'cloud-upload-outline', tone: 'warning' }];
+}
+
 /** `showProject` adds the project's reference, for a list that spans projects. */
 export default function ReportRow({ report, showProject = false }) {
   const { t } = useTranslation();
@@ -36,15 +47,4 @@ export default function ReportRow({ report, showProject = false }) {
       </View>
     </ListRow>
   );
-}
-
-function listBadges({ version, previousVersion, signedBy, pdfRemoteKey }, uploadState, t) {
-  const badges = [{ label: t('reports.list.version', { version }) }];
-  if (previousVersion) badges.push({ label: t('reports.list.renumbered', { version: previousVersion }), tone: 'info' });
-  if (signedBy) badges.push({ label: t('reports.list.signed'), icon: 'checkmark', tone: 'success' });
-
-  if (pdfRemoteKey || uploadState === 'uploaded') return badges;
-  if (uploadState === 'failed')
-    return [...badges, { label: t('reports.list.uploadFailed'), icon: 'alert-circle-outline', tone: 'danger' }];
-  return [...badges, { label: t('reports.list.waitingToUpload'), icon: 'cloud-upload-outline', tone: 'warning' }];
 }

@@ -5,7 +5,7 @@ export const auth = {
   sendCode: 'Send code',
   newHere: 'New here? The same code creates your account.',
   expiredTitle: 'Please sign in again',
-  expiredMessage: 'Your session has ended. Anything not yet uploaded is safe on this phone.',
+  expiredMessage: 'Your session has ended. Anything not yet uploaded is safe on this device.',
   code: {
     title: 'Check your e-mail',
     sentTo: 'We sent a six-digit code to',
@@ -31,24 +31,19 @@ export const auth = {
   },
   welcome: {
     title: 'Welcome to {{company}}',
-    message: 'The team’s projects are on their way to this phone. Photos you take here are shared with {{company}}.',
+    message: 'The team’s projects are on their way to this device. Photos you take here are shared with {{company}}.',
     start: 'Get started',
     wrongCompany: "This isn't my company",
   },
   removed: {
     title: 'You’re no longer in {{company}}',
-    message: 'You were removed from the team, so its projects have left this phone.',
+    message: 'You were removed from the team, so its projects have left this device.',
     pendingTitle: 'Not uploaded: {{work}}',
-    pendingMessage: 'This work is safe on this phone and will upload if you’re invited back.',
+    pendingMessage: 'This work is safe on this device and will upload if you’re invited back.',
     savePhotos: 'Save photos',
-    continue: 'Continue',
   },
   failedStart: {
     title: 'Workmark couldn’t start',
-    message: 'Your photos and changes are safe. Check that the phone has some free space, then try again.',
-  },
-  crash: {
-    message: 'Your photos and saved changes are safe on this phone.',
-    restart: 'Back to Workmark',
+    message: 'Your photos and changes are safe. Check that the device has some free space, then try again.',
   },
 };

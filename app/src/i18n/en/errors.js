@@ -1,5 +1,9 @@
 export const errors = {
   title: 'Something went wrong',
+  crash: {
+    message: 'Your photos and saved changes are safe on this device.',
+    restart: 'Back to Workmark',
+  },
   field: {
     required: 'Fill this in to continue',
     tooShort: 'Use at least {{minimum}} characters',
@@ -17,7 +21,7 @@ export const errors = {
     network: "Can't reach the server, try again",
     timeout: "Can't reach the server, try again",
     invalid_response: 'This network isn’t letting us through. If the Wi-Fi has a sign-in page, open that first.',
-    disk_full: 'This phone is out of space. Free some up and try again.',
+    disk_full: 'This device is out of space. Free some up and try again.',
     app_outdated: 'Update Workmark to carry on. Your photos and changes are safe.',
     cancelled: 'That was cancelled.',
     unknown: 'That didn’t work. Please try again.',
@@ -41,7 +45,7 @@ export const errors = {
     hash_conflict: 'The server already holds a different file for this.',
     invalid_image: 'That file isn’t a picture we can read. Choose a PNG or JPEG.',
     too_large: 'That file is too large.',
-    file_missing: 'The file is no longer on this phone.',
+    file_missing: 'The file is no longer on this device.',
     internal_error: 'The server had a problem. Try again in a few minutes.',
     database_unavailable: 'The server is unavailable. Try again in a few minutes.',
     storage_unavailable: 'The server can’t store files at the moment.',

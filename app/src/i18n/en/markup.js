@@ -15,7 +15,6 @@ export const markup = {
   originalKept: 'The original is kept',
   shapeCount: '{{count}} of {{maximum}} marks',
   redo: 'Redo',
-  clear: 'Clear',
   saved: 'Markup saved',
   textTitle: 'Add text',
   textLabel: 'Text',

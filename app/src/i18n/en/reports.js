@@ -4,7 +4,6 @@ export const reports = {
   newVersion: 'Make a new version',
   outOfDate: 'This project has changed since version {{version}}.',
   signedBy: 'Signed by {{name}}',
-  goBack: 'Go back',
 
   builder: {
     title: 'New report',
@@ -23,9 +22,6 @@ export const reports = {
     noPhotosTitle: 'No photos to report yet',
     noPhotosMessage: 'Take a few photos of the job and the report arranges them for you.',
     takePhotos: 'Take photos',
-    deletedTitle: 'This project has been deleted',
-    deletedMessage: 'Someone in your team deleted it while you had it open.',
-    loadFailed: 'We couldn’t load this project’s photos.',
   },
 
   photos: {
@@ -33,8 +29,6 @@ export const reports = {
     selectedCount_other: '{{selectedCount}} of {{count}} photos',
     choose: 'Choose',
     choosePhotos: 'Choose photos',
-    selectAll: 'Select all',
-    selectNone: 'Select none',
     noneSelected: 'Choose at least one photo.',
     tooMany: 'A report holds up to {{limit}} photos. Deselect {{excessCount}}.',
   },
@@ -54,8 +48,8 @@ export const reports = {
   },
 
   warnings: {
-    unavailable_one: '{{count}} photo isn’t on this phone, so it would show as “image unavailable”.',
-    unavailable_other: '{{count}} photos aren’t on this phone, so they would show as “image unavailable”.',
+    unavailable_one: '{{count}} photo isn’t on this device, so it would show as “image unavailable”.',
+    unavailable_other: '{{count}} photos aren’t on this device, so they would show as “image unavailable”.',
     notSynced: 'The last sync didn’t finish, so your team’s latest photos and edits may be missing.',
     offline: 'You’re offline. You can still make the report, but your team’s latest photos and edits may be missing.',
   },
@@ -67,7 +61,6 @@ export const reports = {
     nameLabel: 'Customer’s name',
     signature: 'Signature',
     signHere: 'Sign here with your finger',
-    clear: 'Clear',
     save: 'Add signature',
     errors: {
       empty: 'Sign in the box to continue',
@@ -85,6 +78,7 @@ export const reports = {
     printing: 'Laying out the pages…',
     progressCount: '{{completedCount}} of {{totalCount}}',
     warningTitle: 'This report may be incomplete',
+    goBack: 'Go back',
     generateAnyway: 'Generate anyway',
     failedTitle: 'The report wasn’t made',
     failedMessage: '{{reason}} Everything you entered is still here.',
@@ -94,7 +88,6 @@ export const reports = {
     title: 'Report',
     versionTitle: 'Report · version {{version}}',
     pageNumber: 'Page {{pageNumber}} of {{pageCount}}',
-    save: 'Save to device',
     saved: 'Report saved',
     actions: 'Report actions',
     reportId: 'Report {{shortId}}',
@@ -102,9 +95,9 @@ export const reports = {
     opening: 'Opening the report…',
     downloading: 'Downloading the report…',
     waitingTitle: 'Not uploaded yet',
-    waitingMessage: 'This report is still on the phone that made it. It opens here once that phone has uploaded it.',
+    waitingMessage: 'This report is still on the device that made it. It opens here once that device has uploaded it.',
     offlineTitle: 'You’re offline',
-    offlineMessage: 'This report isn’t on this phone yet. Connect to download it.',
+    offlineMessage: 'This report isn’t on this device yet. Connect to download it.',
     failedTitle: 'We couldn’t open this report',
     displayFailedMessage: 'The pages can’t be shown here, but you can still save or share the PDF.',
     missingTitle: 'This report is no longer here',
@@ -118,6 +111,6 @@ export const reports = {
     waitingToUpload: 'Waiting to upload',
     uploadFailed: 'Upload failed',
     emptyTitle: 'No reports yet',
-    emptyMessage: 'Tap Generate Report to turn this job’s photos into a PDF for your customer.',
+    emptyMessage: 'Tap Generate Report to turn this project’s photos into a PDF for your customer.',
   },
 };

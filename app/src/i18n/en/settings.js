@@ -2,7 +2,7 @@ export const settings = {
   title: 'Settings',
   yourRole: 'Your role: {{role}}',
   version: 'Workmark {{version}}',
-  sections: { company: 'Company', device: 'This phone', account: 'Account' },
+  sections: { company: 'Company', device: 'This device', account: 'Account' },
   profile: {
     title: 'Your name',
     add: 'Add your name',
@@ -28,13 +28,13 @@ export const settings = {
     declineMessage: 'To join {{company}} later, you’d need a new invite.',
     declineConfirm: 'Decline invite',
   },
-  retainedWork: 'Not uploaded to {{company}}: {{work}}. Safe on this phone until you’re invited back.',
-  appearance: { title: 'Appearance', system: 'Same as phone', light: 'Light', dark: 'Dark' },
+  retainedWork: 'Not uploaded to {{company}}: {{work}}. Safe on this device until you’re invited back.',
+  appearance: { title: 'Appearance', system: 'Same as device', light: 'Light', dark: 'Dark' },
   storage: {
     title: 'Storage',
-    hint: 'Photos and reports on this phone',
+    hint: 'Photos and reports on this device',
     used: '{{size}} used',
-    free: '{{size}} free on this phone',
+    free: '{{size}} free on this device',
     freeable: 'Already on the server',
     pending: 'Not uploaded yet',
     other: 'Logo and other files',
@@ -43,7 +43,7 @@ export const settings = {
     freeUp: 'Free up space',
     confirmTitle: 'Free up {{size}}?',
     confirmMessage:
-      'You’ll need signal to open those photos and reports again. Anything not yet uploaded stays on this phone.',
+      'You’ll need a connection to open those photos and reports again. Anything not yet uploaded stays on this device.',
     confirm: 'Free up',
     freed: '{{size}} freed',
   },
@@ -51,9 +51,9 @@ export const settings = {
     label: 'Sign out',
     title: 'Sign out?',
     message:
-      'Everything has been uploaded. Your projects and photos will be cleared from this phone until you sign in again.',
+      'Everything has been uploaded. Your projects and photos will be cleared from this device until you sign in again.',
     pendingMessage:
-      'Not uploaded yet: {{work}}. This work stays safe on this phone and will upload when you sign in again as {{email}}.',
+      'Not uploaded yet: {{work}}. This work stays safe on this device and will upload when you sign in again as {{email}}.',
   },
   leave: {
     label: 'Leave company',
@@ -61,7 +61,7 @@ export const settings = {
     message:
       'You’ll lose access to its projects, and need a new invite to come back. Your photos stay with the company.',
     pendingMessage:
-      'You’ll lose access to its projects. Not uploaded yet: {{work}}. This work stays on this phone, and only uploads if you’re invited back.',
+      'You’ll lose access to its projects. Not uploaded yet: {{work}}. This work stays on this device, and only uploads if you’re invited back.',
     confirm: 'Leave',
   },
   deleteAccount: {

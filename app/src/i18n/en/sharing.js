@@ -24,7 +24,7 @@ export const sharing = {
   export: {
     title: 'Export evidence',
     menuDescription: 'Original photos and reports in one ZIP file',
-    headline: 'The whole job in one file',
+    headline: 'The whole project in one file',
     explanation: 'For a dispute, an insurer or your own records.',
     photos_one: '{{count}} original photo',
     photos_other: '{{count}} original photos',

@@ -9,13 +9,13 @@ export const team = {
   removed: 'Removed',
   inviteExpires: 'Invite ends {{date}}',
   inviteExpired: 'Invite expired',
-  offline: 'You’re offline. Changing the team needs signal.',
+  offline: 'You’re offline. Changing the team needs a connection.',
   aloneTitle: 'Bring your team in',
   aloneMessage: 'Engineers take the photos, the office makes the report, and nobody sends anything by hand.',
   roleDescriptions: {
     owner: 'Everything, including roles',
     admin: 'Office, plus branding and team',
-    office: 'Manages jobs and customers',
+    office: 'Manages projects and customers',
     engineer: 'Takes photos, makes reports',
   },
   invite: {
@@ -49,7 +49,7 @@ export const team = {
     label: 'Remove from team',
     title: 'Remove {{name}}?',
     message:
-      'They lose access the next time their phone connects. Their uploaded photos and reports stay with the company.',
+      'They lose access the next time their device connects. Their uploaded photos and reports stay with the company.',
     confirm: 'Remove',
     done: '{{name}} removed',
   },

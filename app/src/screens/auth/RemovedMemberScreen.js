@@ -38,7 +38,7 @@ export default function RemovedMemberScreen({ notice }) {
       <BottomBar isNarrow>
         <Button
           variant={hasPhotos ? 'secondary' : 'primary'}
-          label={t('auth.removed.continue')}
+          label={t('common.continue')}
           onPress={() => runAction(session.dismissRemovalNotice)}
           className="shrink grow"
         />

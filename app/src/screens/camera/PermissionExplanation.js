@@ -55,7 +55,7 @@ export default function PermissionExplanation({ onContinue }) {
       </ScrollColumn>
       <BottomBar isNarrow>
         <Button
-          label={t('camera.permission.continue')}
+          label={t('common.continue')}
           isLoading={isRunning}
           onPress={() => runAction(onContinue)}
           className="flex-1"

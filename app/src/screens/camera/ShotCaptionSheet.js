@@ -53,7 +53,7 @@ export default function ShotCaptionSheet({ photo, drafts, onClose }) {
       isVisible
       onClose={onClose}
       title={t('camera.caption.title')}
-      footer={<SheetButton label={t('camera.caption.save')} isDisabled={!isValid} />}
+      footer={<SheetButton label={t('photos.caption.save')} isDisabled={!isValid} />}
     >
       <View className="flex-row gap-3">
         <View className="pt-[22px]">

@@ -14,7 +14,7 @@ export default function StageSelector({ stage, onStageChange }) {
   return (
     <View
       role="radiogroup"
-      aria-label={t('camera.stage')}
+      aria-label={t('photos.stage')}
       className={`self-center ${isLandscape ? 'gap-1 pl-3' : 'w-full max-w-[440px] flex-row px-1.5 pt-2'}`}
     >
       {CAMERA_STAGES.map((option) => (

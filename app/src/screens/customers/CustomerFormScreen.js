@@ -40,7 +40,7 @@ export default function CustomerFormScreen({ navigation, route }) {
     control: form.control,
     name,
     label: t(`customers.form.${name}`),
-    placeholder: t('customers.form.optional'),
+    placeholder: t('common.optional'),
     // Autofill would offer the user's own details, not the customer's.
     autoComplete: 'off',
   });
@@ -78,7 +78,7 @@ export default function CustomerFormScreen({ navigation, route }) {
       <FormField {...EMAIL_INPUT_PROPS} {...getFieldProps('email')} {...getNextFieldProps(form, 'notes')} />
       <FormField
         {...getFieldProps('notes')}
-        hint={t('customers.form.notesHint')}
+        hint={t('common.notesHint')}
         characterLimit={LIMITS.longTextLength}
         multiline
       />

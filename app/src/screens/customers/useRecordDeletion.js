@@ -29,7 +29,7 @@ export function useRecordDeletion({ recordType, recordId, name, projectCount, on
       requestConfirmation({
         title: getText('blockedTitle'),
         message: getText('blockedMessage'),
-        cancelLabel: t('projects.acknowledge'),
+        cancelLabel: t('common.acknowledge'),
       });
       return;
     }

@@ -61,7 +61,7 @@ function MarkupEditor({ photo }) {
             ? t('markup.shapeCount', { count: editor.shapes.length, maximum: MARKUP_LIMITS.shapeCount })
             : t('markup.originalKept')
         }
-        right={<Button variant="link" label={t('markup.clear')} isDisabled={!hasShapes} onPress={editor.clearShapes} />}
+        right={<Button variant="link" label={t('common.clear')} isDisabled={!hasShapes} onPress={editor.clearShapes} />}
       />
       <PhotoFrame photo={photo}>
         {(size) => (

@@ -14,23 +14,6 @@ import ExportActions from './export/ExportActions.js';
 import ExportStatus from './export/ExportStatus.js';
 import { useExportRun } from './export/useExportRun.js';
 
-/** Opens from Project Detail, which has loaded the project's photos. */
-export default function EvidenceExportScreen({ route, navigation }) {
-  const { t } = useTranslation();
-  const project = useRecords((state) => state.projects.get(route.params.projectId));
-
-  return (
-    <Screen>
-      <ScreenHeader title={t('sharing.export.title')} subtitle={project?.reference} />
-      {project && !project.deletedAt ? (
-        <EvidenceExport projectId={project.id} />
-      ) : (
-        <DeletedRecordState title={t('projects.detail.deletedTitle')} onClose={() => navigation.goBack()} />
-      )}
-    </Screen>
-  );
-}
-
 function EvidenceExport({ projectId }) {
   const { t } = useTranslation();
   const { photoCount, reportCount, missingCount, byteCount } = useRecords((state) => summariseExport(state, projectId));
@@ -71,5 +54,22 @@ function EvidenceExport({ projectId }) {
         onCancel={cancelExport}
       />
     </>
+  );
+}
+
+/** Opens from Project Detail, which has loaded the project's photos. */
+export default function EvidenceExportScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const project = useRecords((state) => state.projects.get(route.params.projectId));
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('sharing.export.title')} subtitle={project?.reference} />
+      {project && !project.deletedAt ? (
+        <EvidenceExport projectId={project.id} />
+      ) : (
+        <DeletedRecordState title={t('projects.detail.deletedTitle')} onClose={() => navigation.goBack()} />
+      )}
+    </Screen>
   );
 }

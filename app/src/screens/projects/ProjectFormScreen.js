@@ -65,7 +65,7 @@ export default function ProjectFormScreen({ navigation, route }) {
         control={control}
         name="jobDetails"
         label={t('projects.form.jobDetails')}
-        placeholder={t('customers.form.optional')}
+        placeholder={t('common.optional')}
         hint={t('projects.form.jobDetailsHint')}
         characterLimit={LIMITS.longTextLength}
         multiline
@@ -74,8 +74,8 @@ export default function ProjectFormScreen({ navigation, route }) {
         control={control}
         name="notes"
         label={t('projects.form.notes')}
-        placeholder={t('customers.form.optional')}
-        hint={t('projects.form.notesHint')}
+        placeholder={t('common.optional')}
+        hint={t('common.notesHint')}
         characterLimit={LIMITS.longTextLength}
         multiline
       />

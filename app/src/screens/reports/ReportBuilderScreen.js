@@ -12,23 +12,6 @@ import { useProjectPhotos } from '../../hooks/useProjectPhotos.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import ReportForm from './builder/ReportForm.js';
 
-export default function ReportBuilderScreen({ route }) {
-  const { projectId } = route.params;
-  const { t } = useTranslation();
-  const isProjectActive = useRecords((state) => state.projects.get(projectId)?.deletedAt === null);
-  const { status, photos, reload } = useProjectPhotos(projectId);
-
-  if (isProjectActive && photos.length > 0) return <ReportForm projectId={projectId} photos={photos} />;
-  return (
-    <Screen>
-      <ScreenHeader title={t('reports.builder.title')} />
-      <ScrollColumn>
-        <Placeholder projectId={projectId} status={isProjectActive ? status : 'deleted'} onRetry={reload} />
-      </ScrollColumn>
-    </Screen>
-  );
-}
-
 function Placeholder({ projectId, status, onRetry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -42,7 +25,7 @@ function Placeholder({ projectId, status, onRetry }) {
       </View>
     );
   }
-  if (status === 'error') return <ErrorState message={t('reports.builder.loadFailed')} onRetry={onRetry} />;
+  if (status === 'error') return <ErrorState message={t('photos.loadFailed')} onRetry={onRetry} />;
   if (status === 'deleted') {
     return <DeletedRecordState title={t('projects.detail.deletedTitle')} onClose={() => navigation.goBack()} />;
   }
@@ -57,5 +40,22 @@ function Placeholder({ projectId, status, onRetry }) {
         onPress: () => navigation.replace('Camera', { projectId }),
       }}
     />
+  );
+}
+
+export default function ReportBuilderScreen({ route }) {
+  const { projectId } = route.params;
+  const { t } = useTranslation();
+  const isProjectActive = useRecords((state) => state.projects.get(projectId)?.deletedAt === null);
+  const { status, photos, reload } = useProjectPhotos(projectId);
+
+  if (isProjectActive && photos.length > 0) return <ReportForm projectId={projectId} photos={photos} />;
+  return (
+    <Screen>
+      <ScreenHeader title={t('reports.builder.title')} />
+      <ScrollColumn>
+        <Placeholder projectId={projectId} status={isProjectActive ? status : 'deleted'} onRetry={reload} />
+      </ScrollColumn>
+    </Screen>
   );
 }

@@ -12,24 +12,6 @@ import ReportMenu from './preview/ReportMenu.js';
 import ShareBar from './preview/ShareBar.js';
 import { useReportPdf } from './preview/useReportPdf.js';
 
-export default function ReportPreviewScreen({ route, navigation }) {
-  const { t } = useTranslation();
-  const report = useRecords((state) => state.reports.get(route.params.reportId));
-
-  if (report) return <ReportPreview key={report.id} report={report} />;
-  return (
-    <Screen>
-      <ScreenHeader title={t('reports.preview.title')} />
-      <DeletedRecordState
-        icon="document-text-outline"
-        title={t('reports.preview.missingTitle')}
-        message={t('reports.preview.missingMessage')}
-        onClose={() => navigation.goBack()}
-      />
-    </Screen>
-  );
-}
-
 function ReportPreview({ report }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -54,6 +36,24 @@ function ReportPreview({ report }) {
       ) : (
         <PdfPlaceholder {...pdf} />
       )}
+    </Screen>
+  );
+}
+
+export default function ReportPreviewScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const report = useRecords((state) => state.reports.get(route.params.reportId));
+
+  if (report) return <ReportPreview key={report.id} report={report} />;
+  return (
+    <Screen>
+      <ScreenHeader title={t('reports.preview.title')} />
+      <DeletedRecordState
+        icon="document-text-outline"
+        title={t('reports.preview.missingTitle')}
+        message={t('reports.preview.missingMessage')}
+        onClose={() => navigation.goBack()}
+      />
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { usePlatform } from '../../../hooks/usePlatform.js';
 
 function GridPlaceholder({ status, onRetry, onImport }) {
   const { t } = useTranslation();
-  if (status === 'error') return <ErrorState message={t('projects.detail.loadFailed')} onRetry={onRetry} />;
+  if (status === 'error') return <ErrorState message={t('photos.loadFailed')} onRetry={onRetry} />;
   if (status === 'loading') {
     return (
       <View accessible aria-label={t('common.loading')} className="gap-3.5 px-gutter pt-3.5">

@@ -74,7 +74,7 @@ export default function ProjectMenu({ project, deletedPhotoCount, onImport, onDe
     },
     {
       icon: 'time-outline',
-      label: t('projects.menu.recentlyDeleted'),
+      label: t('photos.deleted.title'),
       description: t('projects.menu.recentlyDeletedDescription', { count: LIMITS.deletedPhotoRetentionDays }),
       onPress: () => navigation.navigate('RecentlyDeleted', { projectId }),
     },

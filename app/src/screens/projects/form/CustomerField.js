@@ -63,7 +63,7 @@ export default function CustomerField({ form }) {
           right={
             <Button
               variant="link"
-              label={t('projects.form.change')}
+              label={t('common.change')}
               accessibilityLabel={t('projects.form.changeCustomer')}
               onPress={() => selectCustomer(null)}
             />

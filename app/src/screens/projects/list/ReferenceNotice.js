@@ -20,7 +20,7 @@ export default function ReferenceNotice() {
       title={t('projects.referenceChanged.title', { reference, previousReference })}
       message={t('projects.referenceChanged.message', { title })}
       action={{
-        label: t('projects.acknowledge'),
+        label: t('common.acknowledge'),
         onPress: () => runAction(() => acknowledgeReferenceChange(store, project)),
       }}
       className="my-1.5"

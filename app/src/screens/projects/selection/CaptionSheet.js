@@ -18,7 +18,7 @@ function SubmitButton({ form, hasCaptions, onSubmit }) {
   return (
     <Button
       variant={isRemoval ? 'danger' : 'primary'}
-      label={t(isRemoval ? 'projects.selection.removeCaption' : 'projects.selection.saveCaption')}
+      label={t(isRemoval ? 'projects.selection.removeCaption' : 'photos.caption.save')}
       isDisabled={isBlank && !hasCaptions}
       onPress={form.handleSubmit(({ caption }) => closeSheet(() => onSubmit(caption)))}
     />

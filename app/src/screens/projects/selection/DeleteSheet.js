@@ -19,7 +19,7 @@ export default function DeleteSheet({ photos, onApply, onClose }) {
         isVisible
         title={t('projects.selection.deleteForbidden')}
         message={t('projects.selection.deleteForbiddenMessage')}
-        cancelLabel={t('projects.acknowledge')}
+        cancelLabel={t('common.acknowledge')}
         onClose={onClose}
       />
     );

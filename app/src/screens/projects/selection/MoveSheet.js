@@ -25,7 +25,7 @@ export default function MoveSheet({ projectId, photos, onApply, onClose }) {
         isVisible
         title={t('projects.selection.moveForbidden')}
         message={t('projects.selection.moveForbiddenMessage')}
-        cancelLabel={t('projects.acknowledge')}
+        cancelLabel={t('common.acknowledge')}
         onClose={onClose}
       />
     );

@@ -4,17 +4,6 @@ import AppText from '../../../components/AppText.js';
 
 const LAYOUTS = ['two', 'four'];
 
-export default function LayoutPicker({ value, onChange }) {
-  const { t } = useTranslation();
-  return (
-    <View role="radiogroup" aria-label={t('reports.builder.layoutLabel')} className="flex-row gap-3">
-      {LAYOUTS.map((layout) => (
-        <LayoutCard key={layout} layout={layout} isSelected={layout === value} onPress={() => onChange(layout)} />
-      ))}
-    </View>
-  );
-}
-
 function LayoutCard({ layout, isSelected, onPress }) {
   const { t } = useTranslation();
   const label = t(`reports.builder.layouts.${layout}`);
@@ -45,6 +34,17 @@ function WireframeRow({ layout }) {
     <View className="flex-1 flex-row gap-[3px] opacity-40">
       <View className="flex-1 rounded-sm bg-muted" />
       {layout === 'four' && <View className="flex-1 rounded-sm bg-muted" />}
+    </View>
+  );
+}
+
+export default function LayoutPicker({ value, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('reports.builder.layoutLabel')} className="flex-row gap-3">
+      {LAYOUTS.map((layout) => (
+        <LayoutCard key={layout} layout={layout} isSelected={layout === value} onPress={() => onChange(layout)} />
+      ))}
     </View>
   );
 }

@@ -39,8 +39,8 @@ export default function PhotoPickerSheet({ photos, selectedPhotos, error, onChan
   return (
     <Sheet isVisible isScrollable={false} title={t('reports.photos.choosePhotos')} footer={footer} onClose={onClose}>
       <View className="flex-row flex-wrap gap-x-2 px-gutter">
-        <Chip label={t('reports.photos.selectAll')} icon="checkmark-done" onPress={() => selectPhotos(() => true)} />
-        <Chip label={t('reports.photos.selectNone')} icon="close" onPress={() => selectPhotos(() => false)} />
+        <Chip label={t('common.selectAll')} icon="checkmark-done" onPress={() => selectPhotos(() => true)} />
+        <Chip label={t('common.deselectAll')} icon="close" onPress={() => selectPhotos(() => false)} />
       </View>
       <View className="shrink border-b border-border" style={{ height: height * GRID_HEIGHT_RATIO }}>
         <PhotoGrid

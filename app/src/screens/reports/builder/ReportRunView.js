@@ -13,36 +13,6 @@ import { getErrorMessage } from '../../../i18n/getErrorMessage.js';
 // The part of the progress bar that each step covers.
 const STEP_RANGES = { syncing: [0.03, 0.1], preparing: [0.1, 0.5], printing: [0.5, 1] };
 
-/** Replaces the form while a report is being made. `run` comes from `useReportRun`. */
-export default function ReportRunView({ run, onContinue, onRetry, onCancel }) {
-  const { t } = useTranslation();
-  const { status } = run;
-  return (
-    <Screen>
-      <ScreenHeader title={t('reports.builder.title')} left={null} />
-      <ScrollColumn bottomOffset={0}>
-        {status === 'running' && <Progress {...run.progress} />}
-        {status === 'warning' && <Warning draft={run.draft} />}
-        {status === 'failed' && <Failure error={run.error} />}
-      </ScrollColumn>
-      <BottomBar isNarrow>
-        <Button
-          variant="secondary"
-          label={t(status === 'running' ? 'common.cancel' : 'reports.goBack')}
-          onPress={onCancel}
-          className="grow"
-        />
-        {status === 'warning' && (
-          <Button label={t('reports.run.generateAnyway')} onPress={onContinue} className="shrink grow" />
-        )}
-        {status === 'failed' && (
-          <Button label={t('common.tryAgain')} icon="refresh" onPress={onRetry} className="shrink grow" />
-        )}
-      </BottomBar>
-    </Screen>
-  );
-}
-
 function Progress({ step, completedCount, totalCount }) {
   const { t } = useTranslation();
   const [start, end] = STEP_RANGES[step];
@@ -86,5 +56,35 @@ function Failure({ error }) {
       title={t('reports.run.failedTitle')}
       message={t('reports.run.failedMessage', { reason: getErrorMessage(error) })}
     />
+  );
+}
+
+/** Replaces the form while a report is being made. `run` comes from `useReportRun`. */
+export default function ReportRunView({ run, onContinue, onRetry, onCancel }) {
+  const { t } = useTranslation();
+  const { status } = run;
+  return (
+    <Screen>
+      <ScreenHeader title={t('reports.builder.title')} left={null} />
+      <ScrollColumn bottomOffset={0}>
+        {status === 'running' && <Progress {...run.progress} />}
+        {status === 'warning' && <Warning draft={run.draft} />}
+        {status === 'failed' && <Failure error={run.error} />}
+      </ScrollColumn>
+      <BottomBar isNarrow>
+        <Button
+          variant="secondary"
+          label={t(status === 'running' ? 'common.cancel' : 'reports.run.goBack')}
+          onPress={onCancel}
+          className="grow"
+        />
+        {status === 'warning' && (
+          <Button label={t('reports.run.generateAnyway')} onPress={onContinue} className="shrink grow" />
+        )}
+        {status === 'failed' && (
+          <Button label={t('common.tryAgain')} icon="refresh" onPress={onRetry} className="shrink grow" />
+        )}
+      </BottomBar>
+    </Screen>
   );
 }

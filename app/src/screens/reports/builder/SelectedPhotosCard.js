@@ -7,31 +7,6 @@ import PhotoImage from '../../../components/photos/PhotoImage.js';
 
 const SLOT_COUNT = 5;
 
-export default function SelectedPhotosCard({ photos, totalCount, error, onPress }) {
-  const { t } = useTranslation();
-  const countText = t('reports.photos.selectedCount', { selectedCount: photos.length, count: totalCount });
-  return (
-    <View className="gap-1.5">
-      <Card
-        onPress={onPress}
-        accessibilityLabel={`${t('reports.photos.choosePhotos')}, ${countText}`}
-        className="gap-2.5 p-3"
-      >
-        <View className="flex-row justify-between gap-3">
-          <AppText variant="rowTitle" className="shrink">
-            {countText}
-          </AppText>
-          <AppText variant="rowTitle" tone="link">
-            {t('reports.photos.choose')}
-          </AppText>
-        </View>
-        {photos.length > 0 && <ThumbnailStrip photos={photos} />}
-      </Card>
-      <FieldError message={error} />
-    </View>
-  );
-}
-
 function ThumbnailStrip({ photos }) {
   const shownPhotos = photos.length > SLOT_COUNT ? photos.slice(0, SLOT_COUNT - 1) : photos;
   const hiddenCount = photos.length - shownPhotos.length;
@@ -57,6 +32,31 @@ function Slot({ children }) {
       <View className="aspect-square items-center justify-center overflow-hidden rounded-thumbnail bg-fill">
         {children}
       </View>
+    </View>
+  );
+}
+
+export default function SelectedPhotosCard({ photos, totalCount, error, onPress }) {
+  const { t } = useTranslation();
+  const countText = t('reports.photos.selectedCount', { selectedCount: photos.length, count: totalCount });
+  return (
+    <View className="gap-1.5">
+      <Card
+        onPress={onPress}
+        accessibilityLabel={`${t('reports.photos.choosePhotos')}, ${countText}`}
+        className="gap-2.5 p-3"
+      >
+        <View className="flex-row justify-between gap-3">
+          <AppText variant="rowTitle" className="shrink">
+            {countText}
+          </AppText>
+          <AppText variant="rowTitle" tone="link">
+            {t('reports.photos.choose')}
+          </AppText>
+        </View>
+        {photos.length > 0 && <ThumbnailStrip photos={photos} />}
+      </Card>
+      <FieldError message={error} />
     </View>
   );
 }

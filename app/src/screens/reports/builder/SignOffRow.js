@@ -8,26 +8,6 @@ import { formatDateTime } from '../../../utils/format.js';
 import SignatureDrawing from './SignatureDrawing.js';
 import SignOffSheet from './SignOffSheet.js';
 
-/** `signOff` is `{ name, strokes, signedAt, tzOffsetMin }` or null. */
-export default function SignOffRow({ signOff, onChange }) {
-  const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  if (signOff) return <SignedRow signOff={signOff} onRemove={() => onChange(null)} />;
-  return (
-    <View>
-      <ListRow
-        icon="create-outline"
-        title={t('reports.signOff.title')}
-        subtitle={t('reports.signOff.prompt')}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      {/* It stays mounted while hidden, so a stray tap on the backdrop loses neither the name nor the strokes. */}
-      <SignOffSheet isVisible={isSheetVisible} onSign={onChange} onClose={() => setIsSheetVisible(false)} />
-    </View>
-  );
-}
-
 function SignedRow({ signOff: { name, strokes, signedAt }, onRemove }) {
   const { t } = useTranslation();
   const requestConfirmation = useConfirm();
@@ -53,5 +33,25 @@ function SignedRow({ signOff: { name, strokes, signedAt }, onRemove }) {
       subtitle={formatDateTime(signedAt)}
       right={<IconButton icon="trash-outline" label={t('reports.signOff.remove')} onPress={handleRemove} />}
     />
+  );
+}
+
+/** `signOff` is `{ name, strokes, signedAt, tzOffsetMin }` or null. */
+export default function SignOffRow({ signOff, onChange }) {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  if (signOff) return <SignedRow signOff={signOff} onRemove={() => onChange(null)} />;
+  return (
+    <View>
+      <ListRow
+        icon="create-outline"
+        title={t('reports.signOff.title')}
+        subtitle={t('reports.signOff.prompt')}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      {/* It stays mounted while hidden, so a stray tap on the backdrop loses neither the name nor the strokes. */}
+      <SignOffSheet isVisible={isSheetVisible} onSign={onChange} onClose={() => setIsSheetVisible(false)} />
+    </View>
   );
 }

@@ -13,6 +13,17 @@ import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
 import { findSignatureError } from '../../../reports/signature.js';
 import SignaturePad from './SignaturePad.js';
 
+function Footer({ onClear, onSubmit }) {
+  const { t } = useTranslation();
+  const closeSheet = useCloseSheet();
+  return (
+    <View className="flex-row gap-2.5">
+      <Button variant="secondary" label={t('common.clear')} onPress={onClear} className="grow" />
+      <Button label={t('reports.signOff.save')} onPress={() => onSubmit(closeSheet)} className="shrink grow" />
+    </View>
+  );
+}
+
 export default function SignOffSheet({ isVisible, onSign, onClose }) {
   const { t } = useTranslation();
   const { reports } = useWorkspaceServices();
@@ -63,16 +74,5 @@ export default function SignOffSheet({ isVisible, onSign, onClose }) {
         </View>
       </View>
     </Sheet>
-  );
-}
-
-function Footer({ onClear, onSubmit }) {
-  const { t } = useTranslation();
-  const closeSheet = useCloseSheet();
-  return (
-    <View className="flex-row gap-2.5">
-      <Button variant="secondary" label={t('reports.signOff.clear')} onPress={onClear} className="grow" />
-      <Button label={t('reports.signOff.save')} onPress={() => onSubmit(closeSheet)} className="shrink grow" />
-    </View>
   );
 }

@@ -24,7 +24,7 @@ export default function LogoField({ draft }) {
     <View className="flex-row items-center">
       <Button
         variant="link"
-        label={t(hasLogo ? 'branding.change' : 'branding.add')}
+        label={t(hasLogo ? 'common.change' : 'branding.add')}
         accessibilityLabel={t(hasLogo ? 'branding.changeLogo' : 'branding.addLogo')}
         isLoading={draft.isPreparing}
         onPress={draft.pickLogo}
