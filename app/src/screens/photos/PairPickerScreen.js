@@ -7,6 +7,7 @@ import PhotoThumbnail from '../../components/photos/PhotoThumbnail.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useBottomOffsets } from '../../hooks/useBottomOffsets.js';
 import { useProjectPhotos } from '../../hooks/useProjectPhotos.js';
 import { useUndoableCommit } from '../../hooks/useUndoableCommit.js';
 import { buildPairing, listPairCandidates, orderPair } from '../../services/photos/pairing.js';
@@ -17,6 +18,7 @@ export default function PairPickerScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { projectId, photoId } = route.params;
   const commitWithUndo = useUndoableCommit();
+  const { aboveHomeBar } = useBottomOffsets();
   const { runAction } = useAsyncAction();
   const { status, photos, reload } = useProjectPhotos(projectId);
   const candidates = useMemo(() => listPairCandidates(photos, photoId), [photos, photoId]);
@@ -46,7 +48,11 @@ export default function PairPickerScreen({ navigation, route }) {
             subtitle={t('photos.pairs.pickerHint')}
             className="mx-gutter mb-1"
           />
-          <PhotoGrid photos={candidates} onPressPhoto={(otherPhoto) => runAction(() => pairPhoto(otherPhoto))} />
+          <PhotoGrid
+            bottomOffset={aboveHomeBar}
+            photos={candidates}
+            onPressPhoto={(otherPhoto) => runAction(() => pairPhoto(otherPhoto))}
+          />
         </>
       )}
     </Screen>
