@@ -4,6 +4,14 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+const IOS_DISMISSAL_DURATION_MS = 600;
+
+// iOS resolves while the picker is still sliding away, with no later event, and drops a sheet presented meanwhile.
+async function waitForDismissal() {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+}
 
 function listPickedImages(result) {
   const assets = result?.assets ?? [];
@@ -19,6 +27,7 @@ export const imagePicker = {
       quality: 1,
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     });
+    await waitForDismissal();
     return listPickedImages(result);
   },
 

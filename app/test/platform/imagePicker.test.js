@@ -1,4 +1,5 @@
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { imagePicker } from '../../src/platform/imagePicker.js';
 
 jest.mock('expo-image-picker', () => ({
@@ -47,4 +48,25 @@ it.each([
   getPendingResultAsync.mockResolvedValue(result);
 
   expect(await imagePicker.getPendingImages()).toEqual(expectedImages);
+});
+
+describe('before the dismissal animation has ended', () => {
+  async function hasResolvedOn(os) {
+    jest.replaceProperty(Platform, 'OS', os);
+    const onResolved = jest.fn();
+    imagePicker.pickImages({ allowsMultiple: true }).then(onResolved);
+    await jest.advanceTimersByTimeAsync(500);
+    return onResolved.mock.calls.length > 0;
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('has not resolved on iOS', async () => {
+    expect(await hasResolvedOn('ios')).toBe(false);
+  });
+
+  it('has resolved on Android', async () => {
+    expect(await hasResolvedOn('android')).toBe(true);
+  });
 });
