@@ -68,7 +68,7 @@ export default function SignOffSheet({ isVisible, onSign, onClose }) {
             onAddStroke={(stroke) => setStrokes((current) => [...current, stroke])}
           />
           {/* The line is reserved, so that the pad does not move between two strokes when the error clears. */}
-          <View className="-mb-2 min-h-[18px]">
+          <View className="-mb-1 min-h-[18px]">
             <FieldError message={errorMessage} />
           </View>
         </View>
