@@ -1,15 +1,8 @@
 import { DAY_MS } from '@workmark/domain';
-import {
-  getButton,
-  getTextbox,
-  getWrongCode,
-  inviteToSecondCompany,
-  openSettings,
-  pressSheetButton,
-  requestCode,
-  startSync,
-} from './support/accountSteps.js';
+import { getWrongCode, inviteToSecondCompany, openSettings, requestCode } from './support/accountSteps.js';
+import { getButton, getTextbox, pressSheetButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
+import { startSync } from './support/syncSteps.js';
 
 const EMAIL = 'sam@acme.example';
 

@@ -1,19 +1,7 @@
+import { getButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  getButton,
-  openCamera,
-  pinchOut,
-  PROJECT_TITLE,
-  TAKE_PICTURE_URL,
-  takePhotoAsDiskFills,
-} from './support/photoActions.js';
-
-async function startInCamera(device, switches = {}) {
-  const company = await device.startSignedIn({ projects: [{ title: PROJECT_TITLE }] });
-  await device.setSwitches(switches);
-  await openCamera(device);
-  return company;
-}
+import { pinchOut } from './support/gestures.js';
+import { startInCamera, TAKE_PICTURE_URL, takePhotoAsDiskFills } from './support/photoSteps.js';
 
 test('acceptance 3: five photos taken in one camera session appear under Before', async ({ device, page }) => {
   await startInCamera(device);

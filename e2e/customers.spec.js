@@ -1,6 +1,6 @@
-import { getButton, pressSheetButton } from './support/accountSteps.js';
+import { chooseMenuAction, fillFields, getButton, pressSheetButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { chooseCustomerAction, fillFields, openCustomer, openCustomers } from './support/projectSteps.js';
+import { openCustomer, openCustomers } from './support/projectSteps.js';
 
 test('acceptance 11: deleting a customer that has a project is blocked with an explanation', async ({
   device,
@@ -9,7 +9,7 @@ test('acceptance 11: deleting a customer that has a project is blocked with an e
   await device.startSignedIn({ projects: [{ customer: { name: 'J. Sample' } }] });
   await openCustomer(page, 'J. Sample');
 
-  await chooseCustomerAction(page, 'Delete customer');
+  await chooseMenuAction(page, 'Customer actions', 'Delete customer');
 
   await expect(page.getByRole('dialog')).toContainText(/This customer can’t be deleted.*J\. Sample has 1 project/);
   await pressSheetButton(page, 'Got it');

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
+import { chooseMenuAction, getButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { choosePhotoAction, getButton, openPhoto } from './support/photoActions.js';
+import { openPhoto } from './support/photoSteps.js';
 
 const TWO_PHOTOS = [
   { stage: 'before', caption: 'Old fuse board' },
@@ -56,12 +57,11 @@ test('zooms in on a double tap and only then loads the original', async ({ devic
 
 test('restores a deleted photo from Recently deleted', async ({ device, page }) => {
   await startInPhoto(device);
-  await choosePhotoAction(page, 'Delete photo');
+  await chooseMenuAction(page, 'Photo actions', 'Delete photo');
   await getButton(page, 'Delete').click();
   await expect(page.getByRole('heading', { name: '1 of 1' })).toBeVisible();
   await getButton(page, 'Back').click();
-  await getButton(page, 'Project actions').click();
-  await page.getByRole('button', { name: 'Recently deleted' }).click();
+  await chooseMenuAction(page, 'Project actions', 'Recently deleted');
   await expect(page.getByText('30 days left')).toBeVisible();
 
   await getButton(page, 'Restore Old fuse board').click();
@@ -77,7 +77,7 @@ test('shares a copy of a photo without its EXIF location', async ({ device, page
     .toFile(imagePath);
   await startInPhoto(device, [{ stage: 'before', imagePath, capture: { capturedAt: '2027-01-08T10:42:17Z' } }]);
 
-  await choosePhotoAction(page, 'Share photo');
+  await chooseMenuAction(page, 'Photo actions', 'Share photo');
 
   const { fileName, bytes } = await device.readSharedFile();
   const { width, exif } = await sharp(bytes).metadata();

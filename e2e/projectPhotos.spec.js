@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { buildCapture } from '../domain/test/factories.js';
-import { getButton, INVALID_IMAGE_FILE, pressSheetButton, startSync } from './support/accountSteps.js';
+import { buildCapture } from '@workmark/domain/test/factories.js';
+import { getButton, LONG_PRESS, pressSheetButton } from './support/controls.js';
 import { USERS_BY_ROLE } from './support/createCompany.js';
 import { expect, test } from './support/fixtures.js';
-import { createPhotoFile, importFiles, LONG_PRESS, selectPhotos } from './support/projectSteps.js';
+import { createPhotoFile, INVALID_IMAGE_FILE } from './support/imageFiles.js';
+import { importFiles, selectPhotos } from './support/projectSteps.js';
+import { startSync } from './support/syncSteps.js';
 
 const PROJECT = { title: 'Kitchen rewire', photos: [{ stage: 'before' }, { stage: 'before' }, { stage: 'defect' }] };
 
@@ -23,7 +25,7 @@ test('restages a selection that a long press started', async ({ device, page }) 
 });
 
 test('shows a move in both projects on a second device', async ({ device, page, openDevice }) => {
-  const members = [{ ...USERS_BY_ROLE.office, role: 'office' }];
+  const members = [USERS_BY_ROLE.office];
   await device.startSignedIn({ members, projects: [PROJECT, { title: 'Loft lights' }] });
   const officeDevice = await openDevice();
   await officeDevice.openSignedIn(USERS_BY_ROLE.office.email);

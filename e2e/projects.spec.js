@@ -1,6 +1,6 @@
-import { getButton, getTextbox } from './support/accountSteps.js';
+import { chooseMenuAction, fillFields, getButton, getTextbox, LONG_PRESS } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { chooseProjectAction, fillFields, LONG_PRESS, openProjectForm, searchList } from './support/projectSteps.js';
+import { openProjectForm, searchList } from './support/projectSteps.js';
 
 const getCard = (page, title) => page.getByRole('button', { name: `${title}, ` });
 
@@ -55,7 +55,7 @@ test('lists an archived project under Archived only', async ({ device, page }) =
   await device.startSignedIn({ projects: [{ title: 'Kitchen rewire' }] });
   await device.openProject('Kitchen rewire');
 
-  await chooseProjectAction(page, 'Archive');
+  await chooseMenuAction(page, 'Project actions', 'Archive');
   await getButton(page, 'Back').click();
 
   await expect(page.getByText('Nothing in progress')).toBeVisible();

@@ -1,15 +1,15 @@
 import sharp from 'sharp';
 import { readPdf } from '../dev/src/testing/readPdf.js';
+import { getButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import {
   fillSignOff,
   generateReport,
-  getButton,
   openBuilder,
   shareReport,
   stallPrinter,
   waitForPreview,
-} from './support/reportActions.js';
+} from './support/reportSteps.js';
 
 const ONE_PHOTO_COMPANY = { projects: [{ photos: [{ stage: 'before' }] }] };
 

@@ -1,25 +1,14 @@
-import {
-  createLogoFile,
-  createRejectedFooterEdit,
-  getButton,
-  getTextbox,
-  INVALID_IMAGE_FILE,
-  openSettingsRow,
-  pressSheetButton,
-  takePhotosOffline,
-} from './support/accountSteps.js';
+import { openSettingsRow } from './support/accountSteps.js';
+import { getButton, getTextbox, pressSheetButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
+import { createLogoFile, INVALID_IMAGE_FILE } from './support/imageFiles.js';
+import { createRejectedFooterEdit, listUploadedPhotos, takePhotosOffline } from './support/syncSteps.js';
 
 const FOOTER = 'All work guaranteed for 12 months';
 
 async function getWorkspace(client) {
   const [workspace] = await client.listRecords('workspace');
   return workspace;
-}
-
-async function countUploadedPhotos(client) {
-  const photos = await client.listRecords('photo');
-  return photos.filter((photo) => photo.remoteFile).length;
 }
 
 test('saves a logo and a typed colour code to the server', async ({ device, page }) => {
@@ -76,7 +65,7 @@ test('uploads photos that were pending at sign-out after the next sign-in', asyn
   await device.setSwitches({ isAirplaneMode: false });
   await device.signIn(owner.email);
 
-  await expect.poll(() => countUploadedPhotos(owner)).toBe(2);
+  await expect.poll(() => listUploadedPhotos(owner)).toHaveLength(2);
 });
 
 test('shows the content of a rejected change and applies it on retry', async ({ device, page }) => {

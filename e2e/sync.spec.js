@@ -1,16 +1,10 @@
 import { hashContent } from '../dev/src/device/createCrypto.js';
-import { USERS_BY_ROLE } from './support/createCompany.js';
+import { PROJECT_TITLE, USERS_BY_ROLE } from './support/createCompany.js';
 import { expect, test } from './support/fixtures.js';
-
-const PROJECT_TITLE = 'Kitchen rewire';
+import { listUploadedPhotos } from './support/syncSteps.js';
 
 const getPendingTiles = (page) => page.getByRole('button', { name: /^Before photo \d, waiting to upload$/ });
 const getUploadedTiles = (page) => page.getByRole('button', { name: /^Before photo \d$/ });
-
-async function listUploadedPhotos(apiClient) {
-  const photos = await apiClient.listRecords('photo');
-  return photos.filter(({ remoteFile }) => remoteFile !== null);
-}
 
 async function openEmptyProject(device, records) {
   const company = await device.startSignedIn({ ...records, projects: [{ title: PROJECT_TITLE }] });
@@ -40,7 +34,7 @@ test('acceptance 10: an engineer on a second device sees the owner’s photos, b
   device,
   openDevice,
 }) => {
-  const engineer = { ...USERS_BY_ROLE.engineer, role: 'engineer' };
+  const engineer = USERS_BY_ROLE.engineer;
   await openEmptyProject(device, { members: [engineer] });
   await device.takePhotos(2, { stage: 'Before' });
   await expect(getUploadedTiles(device.page)).toHaveCount(2);

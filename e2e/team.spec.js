@@ -1,16 +1,11 @@
 import sharp from 'sharp';
-import {
-  getButton,
-  getTextbox,
-  inviteToSecondCompany,
-  openSettings,
-  openSettingsRow,
-  pressSheetButton,
-  removeEngineerWithPendingPhotos,
-} from './support/accountSteps.js';
+import { inviteToSecondCompany, openSettings, openSettingsRow } from './support/accountSteps.js';
+import { getButton, getTextbox, pressSheetButton } from './support/controls.js';
+import { USERS_BY_ROLE } from './support/createCompany.js';
 import { expect, test } from './support/fixtures.js';
+import { removeEngineerWithPendingPhotos } from './support/syncSteps.js';
 
-const ENGINEER = { email: 'tom@acme.example', name: 'Tom Okafor', role: 'engineer' };
+const ENGINEER = USERS_BY_ROLE.engineer;
 
 test('welcomes an invited engineer to the company on their own phone', async ({ device, openDevice, page }) => {
   await device.startSignedIn({ projects: [{ title: 'Kitchen rewire' }] });

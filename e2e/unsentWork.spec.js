@@ -1,6 +1,7 @@
-import { createRejectedPhotos, getButton, getTextbox, pressSheetButton, startSync } from './support/accountSteps.js';
+import { getButton, getTextbox, pressSheetButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { openPhoto } from './support/photoActions.js';
+import { openPhoto } from './support/photoSteps.js';
+import { createRejectedPhotos, startSync } from './support/syncSteps.js';
 
 test('keeps the caption that a member is typing when they are removed', async ({ device, page }) => {
   const { owner, members } = await device.startSignedIn({

@@ -1,16 +1,9 @@
 // Registers one Playwright test for each variant of each scenario in scenarios/.
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { VIEWPORTS } from '../../dev/preview/src/viewports.js';
 import { test } from '../support/fixtures.js';
 import { enlargeText, waitUntilStable } from './pageScripts.js';
-
-const VARIANTS = {
-  phone: { viewport: VIEWPORTS.phone, suffix: 'phone', colorSchemes: ['light', 'dark'] },
-  tablet: { viewport: VIEWPORTS.tablet, suffix: 'tablet', colorSchemes: ['light', 'dark'] },
-  narrow: { viewport: VIEWPORTS.narrow, suffix: 'narrow-phone', colorSchemes: ['light'] },
-  largeText: { viewport: VIEWPORTS.phone, suffix: 'large-text-phone', colorSchemes: ['light'], textScale: 1.3 },
-};
+import { VARIANTS } from './variants.js';
 
 function registerVariant(scenario, variantName) {
   const { viewport, suffix, colorSchemes, textScale } = VARIANTS[variantName];

@@ -1,8 +1,6 @@
 // The records that the project and customer screenshots show.
 import { randomUUID } from 'node:crypto';
-import { buildReportFields } from '../../domain/test/factories.js';
-
-export const ALL_VARIANTS = ['phone', 'tablet', 'narrow', 'largeText'];
+import { buildReportFields } from '@workmark/domain/test/factories.js';
 
 export function buildPhotos(countsByStage) {
   return Object.entries(countsByStage).flatMap(([stage, count]) => Array.from({ length: count }, () => ({ stage })));

@@ -1,18 +1,20 @@
 // Arranges a workspace and its records on the server, through the API.
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { buildCapture } from '@workmark/domain/test/factories.js';
 import sharp from 'sharp';
 import { listJpegPaths } from '../../dev/src/device/createCameraSource.js';
 import { hashContent } from '../../dev/src/device/createCrypto.js';
 import { getCameraDirectory } from '../../dev/src/scenes/renderScenes.js';
-import { buildCapture } from '../../domain/test/factories.js';
 
 export const USERS_BY_ROLE = {
-  owner: { email: 'sam@acme.example', name: 'Sam Taylor' },
-  admin: { email: 'priya@acme.example', name: 'Priya Shah' },
-  office: { email: 'jo@acme.example', name: 'Jo Whitfield' },
-  engineer: { email: 'tom@acme.example', name: 'Tom Okafor' },
+  owner: { email: 'sam@acme.example', name: 'Sam Taylor', role: 'owner' },
+  admin: { email: 'priya@acme.example', name: 'Priya Shah', role: 'admin' },
+  office: { email: 'jo@acme.example', name: 'Jo Whitfield', role: 'office' },
+  engineer: { email: 'tom@acme.example', name: 'Tom Okafor', role: 'engineer' },
 };
+
+export const PROJECT_TITLE = 'Kitchen rewire';
 
 const DEFAULT_CUSTOMER = { name: 'J. Sample' };
 const DEFAULT_SITE = { line1: '14 Mill Lane', town: 'Harrogate', postcode: 'HG1 2AB' };
@@ -80,7 +82,7 @@ export async function createCompany(signIn, records = {}) {
     const customer = await findOrCreateCustomer({ ...DEFAULT_CUSTOMER, ...customerFields });
     const site =
       siteFields === null ? null : await findOrCreateSite({ ...DEFAULT_SITE, ...siteFields, customerId: customer.id });
-    const projectFields = { title: 'Kitchen rewire', customerId: customer.id, siteId: site?.id, ...fields };
+    const projectFields = { title: PROJECT_TITLE, customerId: customer.id, siteId: site?.id, ...fields };
     const project = { ...(await createRecord(owner, 'project', projectFields)), customer, site, photos: [] };
 
     for (const [index, photo] of photos.entries()) {

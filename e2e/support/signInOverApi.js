@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { LIMITS } from '@workmark/domain';
-import { buildMutation } from '../../domain/test/factories.js';
+import { buildMutation } from '@workmark/domain/test/factories.js';
 
 /** Signs a user in without a browser, to arrange records and to act as a colleague on another device. */
 export async function signInOverApi({ apiUrl, mailbox }, { email, name }) {

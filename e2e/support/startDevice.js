@@ -64,7 +64,7 @@ export async function startDevice({ page, backend }) {
 
     /** Creates a company with `records` (see createCompany), opens Projects as its `role`, and returns the company. */
     async startSignedIn({ role = 'owner', members = [], ...records } = {}) {
-      const user = { ...USERS_BY_ROLE[role], role };
+      const user = USERS_BY_ROLE[role];
       const company = await backend.createCompany({
         ...records,
         members: role === 'owner' ? members : [...members, user],

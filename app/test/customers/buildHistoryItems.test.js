@@ -1,7 +1,7 @@
+import { buildProject } from '@workmark/domain/test/factories.js';
 import { expect, it } from 'vitest';
-import { buildProject } from '../../../domain/test/factories.js';
 import { buildHistoryItems } from '../../src/screens/customers/detail/buildHistoryItems.js';
-import { buildRecords } from '../projects/buildRecords.js';
+import { buildRecords } from '../support/buildRecords.js';
 
 it('gives a section without records an empty item', () => {
   const project = buildProject();

@@ -1,5 +1,5 @@
+import { buildCapture, buildPhoto, buildProject } from '@workmark/domain/test/factories.js';
 import { describe, expect, it } from 'vitest';
-import { buildCapture, buildPhoto, buildProject } from '../../../domain/test/factories.js';
 import { formatHash, listCaptureFacts, listCaptureNotes } from '../../src/screens/photos/detail/describeCapture.js';
 
 function getFactsByLabel(overrides) {

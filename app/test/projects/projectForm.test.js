@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { buildCustomer, buildProject, buildSite, DEFAULT_TIMESTAMP } from '@workmark/domain/test/factories.js';
 import { describe, expect, it } from 'vitest';
-import { buildCustomer, buildProject, buildSite, DEFAULT_TIMESTAMP } from '../../../domain/test/factories.js';
 import {
   buildProjectMutations,
   getProjectFormValues,
@@ -9,7 +9,7 @@ import {
   resolveReference,
 } from '../../src/screens/projects/form/projectForm.js';
 import { buildCustomerIndex } from '../../src/utils/searchIndexes.js';
-import { buildRecords } from './buildRecords.js';
+import { buildRecords } from '../support/buildRecords.js';
 
 const customer = buildCustomer({ name: 'J. Sample' });
 const site = buildSite({ customerId: customer.id });

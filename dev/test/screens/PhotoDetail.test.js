@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { LIMITS } from '@workmark/domain';
 import { createMemberDevice, createOwnerDevice, navigate, renderApp } from './support/renderApp.js';
-import { pressButton } from './support/userActions.js';
+import { fillFields, pressButton } from './support/userActions.js';
 
 let device;
 let params;
@@ -17,7 +17,7 @@ function renderPhoto(viewingDevice = device) {
 }
 
 async function typeCaption(text) {
-  fireEvent.changeText(await screen.findByLabelText('Caption'), text);
+  await fillFields({ Caption: text });
 }
 
 const getAnnotation = () => device.getPhoto(params.photoId).annotation;

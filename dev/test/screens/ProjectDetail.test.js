@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildReportFields } from '@workmark/domain/test/factories.js';
 import { BackHandler } from 'react-native';
-import { buildReportFields } from '../../../domain/test/factories.js';
 import { listRenderedElements } from './support/listRenderedElements.js';
 import { createMemberDevice, createOwnerDevice, renderApp } from './support/renderApp.js';
 import { fillFields, findButton, pressButton } from './support/userActions.js';

@@ -1,16 +1,10 @@
 import { DAY_MS } from '@workmark/domain';
-import {
-  getButton,
-  getTextbox,
-  getWrongCode,
-  inviteToSecondCompany,
-  removeEngineerWithPendingPhotos,
-  requestCode,
-  startSync,
-} from '../../support/accountSteps.js';
+import { getWrongCode, inviteToSecondCompany, requestCode } from '../../support/accountSteps.js';
+import { getButton, getTextbox } from '../../support/controls.js';
+import { removeEngineerWithPendingPhotos, startSync } from '../../support/syncSteps.js';
+import { ALL_VARIANTS } from '../variants.js';
 
 const EMAIL = 'sam@acme.example';
-const ALL_VARIANTS = ['phone', 'tablet', 'narrow', 'largeText'];
 
 export const scenarios = [
   {

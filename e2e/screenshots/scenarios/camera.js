@@ -1,11 +1,7 @@
-import { expect } from '@playwright/test';
-import { getButton, openCamera, pinchOut, PROJECT_TITLE, takePhotoAsDiskFills } from '../../support/photoActions.js';
-
-async function startInCamera(device, switches = {}) {
-  await device.startSignedIn({ projects: [{ title: PROJECT_TITLE, reference: 'P-0042' }] });
-  await device.setSwitches(switches);
-  await openCamera(device);
-}
+import { getButton } from '../../support/controls.js';
+import { expect } from '../../support/fixtures.js';
+import { pinchOut } from '../../support/gestures.js';
+import { startInCamera, takePhotoAsDiskFills } from '../../support/photoSteps.js';
 
 async function takeShots(page, count) {
   await page.getByRole('radio', { name: 'During' }).click();
@@ -60,6 +56,14 @@ export const scenarios = [
     switches: { cameraPermission: 'undetermined' },
     expectedText: 'Prove what you did',
   }),
+  {
+    name: 'camera-system-prompt',
+    async run({ device, page }) {
+      await startInCamera(device, { cameraPermission: 'undetermined' });
+      await getButton(page, 'Continue').click();
+      await expect(page.getByRole('dialog', { name: 'would like to access the camera' })).toBeVisible();
+    },
+  },
   createSwitchScenario({
     name: 'camera-denied',
     switches: { cameraPermission: 'denied' },

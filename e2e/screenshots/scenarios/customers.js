@@ -1,20 +1,9 @@
-import { getButton, startSync } from '../../support/accountSteps.js';
+import { chooseMenuAction, fillFields, getButton } from '../../support/controls.js';
 import { expect } from '../../support/fixtures.js';
-import {
-  chooseCustomerAction,
-  fillFields,
-  openCustomer,
-  openCustomers,
-  searchList,
-} from '../../support/projectSteps.js';
-import {
-  addReport,
-  ALL_PROJECTS,
-  ALL_VARIANTS,
-  LETTINGS_CUSTOMER,
-  LETTINGS_PROJECTS,
-  LONG_TEXT_PROJECT,
-} from '../projectSeeds.js';
+import { openCustomer, openCustomers, searchList } from '../../support/projectSteps.js';
+import { startSync } from '../../support/syncSteps.js';
+import { addReport, ALL_PROJECTS, LETTINGS_CUSTOMER, LETTINGS_PROJECTS, LONG_TEXT_PROJECT } from '../projectSeeds.js';
+import { ALL_VARIANTS } from '../variants.js';
 
 export const scenarios = [
   {
@@ -74,7 +63,7 @@ export const scenarios = [
     async run({ device, page }) {
       await device.startSignedIn({ projects: [{}] });
       await openCustomer(page, 'J. Sample');
-      await chooseCustomerAction(page, 'Delete customer');
+      await chooseMenuAction(page, 'Customer actions', 'Delete customer');
       await expect(page.getByText('This customer can’t be deleted')).toBeVisible();
     },
   },
@@ -94,7 +83,7 @@ export const scenarios = [
     async run({ device, page }) {
       await device.startSignedIn({ customers: [LETTINGS_CUSTOMER] });
       await openCustomer(page, LETTINGS_CUSTOMER.name);
-      await chooseCustomerAction(page, 'Edit');
+      await chooseMenuAction(page, 'Customer actions', 'Edit');
       await expect(getButton(page, 'Save')).toBeVisible();
     },
   },

@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from '@playwright/test';
 import { MARKUP_LIMITS } from '@workmark/domain';
 import { getScenePath } from '../../../dev/src/scenes/renderScenes.js';
-import {
-  addMarkupText,
-  choosePhotoAction,
-  drawShape,
-  getButton,
-  openPhoto,
-  PROJECT_TITLE,
-} from '../../support/photoActions.js';
-
-const ALL_VARIANTS = ['phone', 'tablet', 'narrow', 'largeText'];
+import { chooseMenuAction, getButton } from '../../support/controls.js';
+import { PROJECT_TITLE } from '../../support/createCompany.js';
+import { expect } from '../../support/fixtures.js';
+import { addMarkupText, drawShape, openPhoto } from '../../support/photoSteps.js';
+import { failFirstUpload } from '../../support/syncSteps.js';
+import { ALL_VARIANTS } from '../variants.js';
 
 function buildShape(type, colour, ...points) {
   return { type, colour, points };
@@ -70,8 +65,7 @@ async function startInMarkup(device, markup) {
 async function startInRecentlyDeleted(device, options) {
   await startWithPhotos(device, options);
   await device.openProject(PROJECT_TITLE);
-  await getButton(device.page, 'Project actions').click();
-  await device.page.getByRole('button', { name: 'Recently deleted' }).click();
+  await chooseMenuAction(device.page, 'Project actions', 'Recently deleted');
   await device.page.getByText('Deleted photos stay here').waitFor();
 }
 
@@ -132,11 +126,7 @@ export const scenarios = [
       await device.setSwitches({ isAirplaneMode: true, locationPermission: 'denied' });
       await device.openProject(PROJECT_TITLE);
       await device.takePhotos(1);
-      // Ten real attempts take six hours of backoff.
-      await page.evaluate(() => {
-        const { store } = window.preview.services.session.state.getState().workspaceServices;
-        return store.updateUploadTasks([...store.state.getState().uploadTasks.keys()], { uploadState: 'failed' });
-      });
+      await failFirstUpload(page);
       await page.getByRole('button', { name: /^Before photo 1/ }).click();
       await scrollToText(page, 'Retry upload');
     },
@@ -163,7 +153,7 @@ export const scenarios = [
     name: 'photo-detail-delete',
     async run({ device, page }) {
       await startInPhoto(device);
-      await choosePhotoAction(page, 'Delete photo');
+      await chooseMenuAction(page, 'Photo actions', 'Delete photo');
       await getButton(page, 'Delete').hover();
     },
   },
@@ -212,7 +202,7 @@ export const scenarios = [
     variants: ['phone', 'tablet'],
     async run({ device, page }) {
       await startInPhoto(device);
-      await choosePhotoAction(page, 'Pair with another photo');
+      await chooseMenuAction(page, 'Photo actions', 'Pair with another photo');
       await page
         .getByRole('button', { name: /^After photo/ })
         .locator('img')
@@ -224,7 +214,7 @@ export const scenarios = [
     async run({ device, page }) {
       await device.startSignedIn({ projects: [{ photos: [{ stage: 'before' }] }] });
       await openPhoto(device);
-      await choosePhotoAction(page, 'Pair with another photo');
+      await chooseMenuAction(page, 'Photo actions', 'Pair with another photo');
       await page.getByText('No photo to pair with').waitFor();
     },
   },

@@ -1,7 +1,10 @@
-import { getButton, getTextbox, INVALID_IMAGE_FILE, pressSheetButton, startSync } from '../../support/accountSteps.js';
+import { chooseMenuAction, getButton, getTextbox, pressSheetButton } from '../../support/controls.js';
 import { expect } from '../../support/fixtures.js';
-import { chooseProjectAction, createPhotoFile, importFiles, selectPhotos } from '../../support/projectSteps.js';
-import { addReport, ALL_VARIANTS, KITCHEN_PROJECT, LETTINGS_PROJECTS, LONG_TEXT_PROJECT } from '../projectSeeds.js';
+import { createPhotoFile, INVALID_IMAGE_FILE } from '../../support/imageFiles.js';
+import { importFiles, selectPhotos } from '../../support/projectSteps.js';
+import { startSync } from '../../support/syncSteps.js';
+import { addReport, KITCHEN_PROJECT, LETTINGS_PROJECTS, LONG_TEXT_PROJECT } from '../projectSeeds.js';
+import { ALL_VARIANTS } from '../variants.js';
 
 async function openProject(device, { project = KITCHEN_PROJECT, otherProjects = [], role } = {}) {
   const { owner, projects } = await device.startSignedIn({ role, projects: [...otherProjects, project] });
@@ -82,7 +85,7 @@ export const scenarios = [
     name: 'project-detail-delete-confirmation',
     async run({ device, page }) {
       await openProject(device, { project: {} });
-      await chooseProjectAction(page, 'Delete project');
+      await chooseMenuAction(page, 'Project actions', 'Delete project');
       await expect(page.getByText('Delete this project?')).toBeVisible();
     },
   },

@@ -1,21 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { getButton, getTextbox, startSync, takePhotosOffline } from '../../support/accountSteps.js';
+import { chooseMenuAction, fillFields, getButton, getTextbox } from '../../support/controls.js';
 import { expect } from '../../support/fixtures.js';
-import {
-  chooseProjectAction,
-  createReferenceConflict,
-  fillFields,
-  openProjectForm,
-  searchList,
-} from '../../support/projectSteps.js';
-import {
-  addReport,
-  ALL_PROJECTS,
-  ALL_VARIANTS,
-  LETTINGS_PROJECTS,
-  LONG_TEXT_PROJECT,
-  OTHER_PROJECTS,
-} from '../projectSeeds.js';
+import { openProjectForm, searchList } from '../../support/projectSteps.js';
+import { createReferenceConflict, startSync, takePhotosOffline } from '../../support/syncSteps.js';
+import { addReport, ALL_PROJECTS, LETTINGS_PROJECTS, LONG_TEXT_PROJECT, OTHER_PROJECTS } from '../projectSeeds.js';
+import { ALL_VARIANTS } from '../variants.js';
 
 export const scenarios = [
   {
@@ -136,7 +125,7 @@ export const scenarios = [
     async run({ device, page }) {
       const { owner, projects } = await device.startSignedIn({ projects: [{}] });
       await device.openProject('Kitchen rewire');
-      await chooseProjectAction(page, 'Edit');
+      await chooseMenuAction(page, 'Project actions', 'Edit');
       await expect(getButton(page, 'Save')).toBeVisible();
       await owner.pushMutations([{ type: 'project.delete', recordId: projects[0].id }]);
       await startSync(page);

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { buildCapture, buildReportFields } from '../../../domain/test/factories.js';
+import { buildCapture, buildReportFields } from '@workmark/domain/test/factories.js';
+import { getButton, waitForText } from '../../support/controls.js';
 import { expect } from '../../support/fixtures.js';
-import { fillSignOff, generateReport, getButton, openBuilder, stallPrinter } from '../../support/reportActions.js';
+import { fillSignOff, generateReport, openBuilder, stallPrinter } from '../../support/reportSteps.js';
+import { startSync } from '../../support/syncSteps.js';
+import { ALL_VARIANTS } from '../variants.js';
 
-const ALL_VARIANTS = ['phone', 'tablet', 'narrow', 'largeText'];
 const PHOTOS = ['before', 'before', 'before', 'defect', 'during', 'after', 'after'].map((stage) => ({ stage }));
 const BRANDING = {
   accentColour: '#14508C',
@@ -11,10 +13,6 @@ const BRANDING = {
   phone: '0113 496 0123',
   footer: 'All work guaranteed for 12 months',
 };
-
-function waitForText(page, text) {
-  return expect(page.getByText(text).filter({ visible: true })).toBeVisible();
-}
 
 async function startInBuilder(device, photos = PHOTOS) {
   const company = await device.startSignedIn({ branding: BRANDING, projects: [{ photos }] });
@@ -26,7 +24,7 @@ async function startInBuilder(device, photos = PHOTOS) {
 /** Deletes the project's first photo as a colleague would, and syncs the device. */
 async function deletePhotoRemotely(page, { owner, projects }) {
   await owner.pushMutations([{ type: 'photo.delete', recordId: projects[0].photos[0].id }]);
-  await page.evaluate(() => window.preview.services.session.state.getState().workspaceServices.sync.syncNow());
+  await startSync(page);
 }
 
 async function startWithOutOfDateReport(device) {

@@ -1,20 +1,16 @@
 import sharp from 'sharp';
+import { inviteToSecondCompany, openSettings, openSettingsRow } from '../../support/accountSteps.js';
+import { getButton, getTextbox, pressSheetButton } from '../../support/controls.js';
+import { USERS_BY_ROLE } from '../../support/createCompany.js';
+import { createLogoFile, INVALID_IMAGE_FILE } from '../../support/imageFiles.js';
 import {
-  createLogoFile,
   createRejectedFooterEdit,
   createRejectedPhotos,
-  getButton,
-  getTextbox,
-  INVALID_IMAGE_FILE,
-  inviteToSecondCompany,
-  openSettings,
-  openSettingsRow,
-  pressSheetButton,
+  failFirstUpload,
   takePhotosOffline,
-} from '../../support/accountSteps.js';
-import { USERS_BY_ROLE } from '../../support/createCompany.js';
+} from '../../support/syncSteps.js';
+import { ALL_VARIANTS } from '../variants.js';
 
-const ALL_VARIANTS = ['phone', 'tablet', 'narrow', 'largeText'];
 const BRANDING = {
   accentColour: '#14508C',
   address: 'Unit 4, Canal Road, Leeds LS12 2AA',
@@ -22,7 +18,7 @@ const BRANDING = {
   email: 'office@acme.example',
 };
 const MEMBERS = [
-  ...['admin', 'office', 'engineer'].map((role) => ({ ...USERS_BY_ROLE[role], role })),
+  ...['admin', 'office', 'engineer'].map((role) => USERS_BY_ROLE[role]),
   { email: 'kasia.wojciechowska@acme.example', role: 'engineer', status: 'invited' },
 ];
 const LONG_COMPANY_NAME = 'Harrogate and District Electrical, Heating and Renewables Contractors Limited';
@@ -38,17 +34,6 @@ async function openUploadsOffline({ device, page }, photoCount) {
   await takePhotosOffline(device, photoCount);
   await openSettingsRow(page, 'Uploads');
   await page.getByRole('heading', { name: 'Waiting' }).waitFor();
-}
-
-// Ten real attempts take six hours of backoff.
-function failFirstUpload(page) {
-  return page.evaluate(() => {
-    const { state } = window.preview.services.session.state.getState().workspaceServices.store;
-    const uploadTasks = new Map(state.getState().uploadTasks);
-    const [task] = uploadTasks.values();
-    uploadTasks.set(task.id, { ...task, uploadState: 'failed', uploadAttempts: 10, errorCode: 'storage_unavailable' });
-    state.setState({ uploadTasks });
-  });
 }
 
 export const scenarios = [

@@ -1,5 +1,5 @@
+import { buildPhoto } from '@workmark/domain/test/factories.js';
 import { expect, it } from 'vitest';
-import { buildPhoto } from '../../../domain/test/factories.js';
 import { buildGridItems } from '../../src/components/photos/buildGridItems.js';
 
 const buildPhotos = (stages) => stages.map((stage) => buildPhoto({ annotation: { stage } }));

@@ -1,7 +1,8 @@
 import { DAY_MS } from '@workmark/domain';
+import { getButton } from './support/controls.js';
 import { expect, test as baseTest } from './support/fixtures.js';
-import { openExport, openLinks, shareNewLink, startWithReport, verifyFile } from './support/proofActions.js';
-import { getButton, shareReport } from './support/reportActions.js';
+import { shareReport } from './support/reportSteps.js';
+import { openExport, openLinks, shareNewLink, startWithReport, verifyFile } from './support/sharingSteps.js';
 
 const HTML_NAME = '<b>Acme</b> & "Sons"';
 const UNAVAILABLE_TITLE = 'This link is no longer available';

@@ -1,12 +1,9 @@
-import { expect } from '../../support/fixtures.js';
-import { openExport, openLinks, shareNewLink, startWithReport, verifyFile } from '../../support/proofActions.js';
-import { getButton } from '../../support/reportActions.js';
+import { getButton, waitForText } from '../../support/controls.js';
+import { openExport, openLinks, shareNewLink, startWithReport, verifyFile } from '../../support/sharingSteps.js';
+import { ALL_VARIANTS } from '../variants.js';
 
-const ALL_VARIANTS = ['phone', 'tablet', 'narrow', 'largeText'];
 const BRANDING = { accentColour: '#14508C', phone: '0113 496 0123', email: 'office@acme.example' };
 const PHOTOS = [{ stage: 'before' }, { stage: 'after' }, { stage: 'after', isUploaded: false }];
-
-const waitForText = (page, text) => expect(page.getByText(text)).toBeVisible();
 
 async function startWithLink({ device, page, backend }) {
   await startWithReport(device, { branding: BRANDING });

@@ -1,5 +1,5 @@
+import { buildPhoto } from '@workmark/domain/test/factories.js';
 import { describe, expect, it } from 'vitest';
-import { buildPhoto } from '../../../domain/test/factories.js';
 import { buildAnnotationEdit, buildDeletion, buildMove } from '../../src/services/photos/bulkEdits.js';
 
 describe('buildAnnotationEdit', () => {

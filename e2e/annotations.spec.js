@@ -1,17 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { USERS_BY_ROLE } from './support/createCompany.js';
+import { chooseMenuAction, getButton } from './support/controls.js';
+import { PROJECT_TITLE, USERS_BY_ROLE } from './support/createCompany.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  addMarkupText,
-  choosePhotoAction,
-  dragAcross,
-  drawShape,
-  getButton,
-  openPhoto,
-  PROJECT_TITLE,
-} from './support/photoActions.js';
+import { dragAcross } from './support/gestures.js';
+import { addMarkupText, drawShape, openPhoto } from './support/photoSteps.js';
+import { selectPhotos } from './support/projectSteps.js';
+import { generateReport, shareReport } from './support/reportSteps.js';
+import { listUploadedPhotos } from './support/syncSteps.js';
 
-const OFFICE_MEMBER = { ...USERS_BY_ROLE.office, role: 'office' };
+const OFFICE_MEMBER = USERS_BY_ROLE.office;
 
 function startWithPhotos(device, photos, otherProjects = []) {
   return device.startSignedIn({ members: [OFFICE_MEMBER], projects: [{ photos }, ...otherProjects] });
@@ -34,9 +31,8 @@ async function openReportBuilder({ page }) {
 }
 
 async function generatePdf(device) {
-  await getButton(device.page, 'Generate').click();
-  await getButton(device.page, 'Share').click({ timeout: 60_000 });
-  return device.readSharedPdf();
+  await generateReport(device.page);
+  return shareReport(device);
 }
 
 test('shows markup from one device on a second device and in its PDF', async ({ device, page, openDevice }) => {
@@ -106,9 +102,7 @@ test('shows a pair from Take after photo on a second device and in its PDF', asy
   await expect(page.getByTestId('before-overlay')).toHaveCSS('opacity', '0.9');
   await getButton(page, 'Take photo').click();
   await expect(page.getByText('Paired with the before photo')).toBeVisible();
-  await expect
-    .poll(async () => (await owner.listRecords('photo')).filter(({ remoteFile }) => remoteFile))
-    .toHaveLength(2);
+  await expect.poll(() => listUploadedPhotos(owner)).toHaveLength(2);
 
   const officeDevice = await openOfficeDevice(
     { openDevice, owner },
@@ -127,7 +121,7 @@ test('pairs two existing photos and compares them with the slider', async ({ dev
   await startWithPhotos(device, [{ stage: 'before' }, { stage: 'completed' }]);
   await openPhoto(device);
 
-  await choosePhotoAction(page, 'Pair with another photo');
+  await chooseMenuAction(page, 'Photo actions', 'Pair with another photo');
   await page.getByRole('button', { name: /^Completed photo/ }).click();
   await page.getByRole('button', { name: /^Compare before and after/ }).click();
   const slider = page.getByRole('slider', { name: 'Before and after divider' });
@@ -147,7 +141,7 @@ test('unpairs two photos', async ({ device, page }) => {
   ]);
   await openPhoto(device);
 
-  await choosePhotoAction(page, 'Unpair photos');
+  await chooseMenuAction(page, 'Photo actions', 'Unpair photos');
 
   const unpairedPhoto = { annotation: { beforePhotoId: null } };
   await expect.poll(() => owner.listRecords('photo')).toMatchObject([unpairedPhoto, unpairedPhoto]);
@@ -165,8 +159,7 @@ test('shows a moved photo in its new project on a second device and in its PDF',
   );
   await device.openProject('Loft lights');
 
-  await getButton(page, 'Select').click();
-  await page.getByRole('checkbox', { name: /^Before photo 1/ }).click();
+  await selectPhotos(page, ['Before photo 1']);
   await page.getByRole('button', { name: /^Move/ }).click();
   await page.getByRole('button', { name: PROJECT_TITLE }).click();
 

@@ -1,8 +1,6 @@
-import { DAY_MS } from '@workmark/domain';
+import { buildPhoto } from '@workmark/domain/test/factories.js';
 import { describe, expect, it } from 'vitest';
-import { buildPhoto, DEFAULT_TIMESTAMP } from '../../../domain/test/factories.js';
 import { getPageWindow, sortByInitialOrder } from '../../src/screens/photos/detail/photoPaging.js';
-import { listRestorablePhotos } from '../../src/screens/photos/listRestorablePhotos.js';
 
 describe('sortByInitialOrder', () => {
   it('keeps the initial order and puts new photos last', () => {
@@ -23,20 +21,5 @@ describe('getPageWindow', () => {
 
   it('holds 32 of 1,000 photos', () => {
     expect(getPageWindow(photos, 500).pages).toHaveLength(32);
-  });
-});
-
-describe('listRestorablePhotos', () => {
-  it.each([
-    [-0.001, 30],
-    [0.5, 30],
-    [29.5, 1],
-    [31, 0],
-  ])('counts %d days after deletion as %i remaining days', (elapsedDayCount, expectedDayCount) => {
-    const photo = buildPhoto({ annotation: { deletedAt: DEFAULT_TIMESTAMP } });
-
-    const [entry] = listRestorablePhotos([photo], Date.parse(DEFAULT_TIMESTAMP) + elapsedDayCount * DAY_MS);
-
-    expect(entry.remainingDayCount).toBe(expectedDayCount);
   });
 });

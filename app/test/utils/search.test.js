@@ -1,8 +1,8 @@
+import { buildCustomer, buildProject, buildSite, DEFAULT_TIMESTAMP } from '@workmark/domain/test/factories.js';
 import { describe, expect, it } from 'vitest';
-import { buildCustomer, buildProject, buildSite, DEFAULT_TIMESTAMP } from '../../../domain/test/factories.js';
 import { searchEntries } from '../../src/utils/search.js';
 import { buildCustomerIndex, buildProjectIndex, searchProjectsByStatus } from '../../src/utils/searchIndexes.js';
-import { buildRecords } from './buildRecords.js';
+import { buildRecords } from '../support/buildRecords.js';
 
 describe('project search', () => {
   const customer = buildCustomer({ name: 'Zoë O’Brien-Łukasz' });

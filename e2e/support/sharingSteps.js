@@ -1,6 +1,8 @@
 // What a user does with report links and exports, and what a visitor does on the public pages.
 import { expect } from '@playwright/test';
-import { generateReport, getButton, openBuilder } from './reportActions.js';
+import { chooseMenuAction, getButton } from './controls.js';
+import { PROJECT_TITLE } from './createCompany.js';
+import { generateReport, openBuilder } from './reportSteps.js';
 
 /** Signs in with one project, and ends on the preview of its first report. */
 export async function startWithReport(device, records) {
@@ -10,8 +12,7 @@ export async function startWithReport(device, records) {
 }
 
 export async function openLinks(page) {
-  await getButton(page, 'Report actions').click();
-  await page.getByRole('button', { name: /^Share link/ }).click();
+  await chooseMenuAction(page, 'Report actions', 'Share link');
   await expect(page.getByRole('heading', { name: 'Send a link to this report' })).toBeVisible();
 }
 
@@ -25,9 +26,8 @@ export async function shareNewLink(page, backend) {
 }
 
 export async function openExport(device) {
-  await device.openProject('Kitchen rewire');
-  await getButton(device.page, 'Project actions').click();
-  await device.page.getByRole('button', { name: /^Export evidence/ }).click();
+  await device.openProject(PROJECT_TITLE);
+  await chooseMenuAction(device.page, 'Project actions', 'Export evidence');
   await expect(getButton(device.page, 'Export')).toBeVisible();
 }
 

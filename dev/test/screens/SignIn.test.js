@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createOwnerDevice, createTestDevice, createTestEmail, getSignInCode, renderApp } from './support/renderApp.js';
+import { fillFields, pressButton } from './support/userActions.js';
 
 async function requestCode(device) {
   const email = createTestEmail();
   await renderApp(device);
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
-  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await fillFields({ 'E-mail': email });
+  await pressButton('Send code');
   await screen.findByRole('heading', { name: 'Check your e-mail' });
   return getSignInCode(email);
 }
@@ -46,7 +47,7 @@ describe('code entry', () => {
     await screen.findByText("Can't reach the server, try again");
     device.controls.setAirplaneMode(false);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Sign in', disabled: false }));
+    await pressButton('Sign in');
 
     expect(await screen.findByRole('heading', { name: 'Set up your company' })).toBeOnTheScreen();
   });
@@ -59,7 +60,7 @@ describe('Workspace Setup', () => {
   ])('shows "%s" and keeps the typed name', async (expectedMessage, name) => {
     await renderWorkspaceSetup();
 
-    fireEvent.changeText(await screen.findByLabelText('Company name'), name);
+    await fillFields({ 'Company name': name });
     fireEvent.press(screen.getByRole('button', { name: 'Create company' }));
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
@@ -68,7 +69,7 @@ describe('Workspace Setup', () => {
 
   it('creates one workspace when the button is pressed twice', async () => {
     const device = await renderWorkspaceSetup();
-    fireEvent.changeText(await screen.findByLabelText('Company name'), 'Acme Electrical');
+    await fillFields({ 'Company name': 'Acme Electrical' });
 
     fireEvent.press(screen.getByRole('button', { name: 'Create company' }));
     fireEvent.press(screen.getByRole('button', { name: 'Create company' }));
@@ -86,7 +87,7 @@ describe('launch', () => {
     jest.spyOn(platform.secureStore, 'getItem').mockRejectedValueOnce(new Error('keychain is locked'));
     await renderApp({ getPlatform: () => platform });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
 
     expect(await screen.findByRole('heading', { name: 'Projects' })).toBeOnTheScreen();
   });

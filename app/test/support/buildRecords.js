@@ -1,4 +1,4 @@
-import { buildWorkspace } from '../../../domain/test/factories.js';
+import { buildWorkspace } from '@workmark/domain/test/factories.js';
 
 function indexById(records) {
   return new Map(records.map((record) => [record.id, record]));

@@ -1,7 +1,6 @@
-import { buildPhoto, buildProject } from '@workmark/domain/test/factories.js';
+import { buildPhoto } from '@workmark/domain/test/factories.js';
 import { describe, expect, it } from 'vitest';
 import { serialisePrintableContent } from '../../src/reports/buildReportSnapshot.js';
-import { filterSelectedPhotos, getReportFileName } from '../../src/services/reports/reportSelectors.js';
 import { buildRecords, buildSnapshot, PHOTO_ID } from './factories.js';
 
 describe('buildReportSnapshot', () => {
@@ -37,28 +36,5 @@ describe('serialisePrintableContent', () => {
     ['a finished upload', { remoteFile: { receivedAt: '2027-01-09T10:00:00.000Z' } }],
   ])('does not change with %s', (_description, overrides) => {
     expect(serialise(overrides)).toBe(serialise());
-  });
-});
-
-describe('filterSelectedPhotos', () => {
-  it.each([
-    [true, undefined, 1],
-    [false, undefined, 0],
-    [true, false, 0],
-    [false, true, 1],
-  ])('with includeInReport %s and the choice %s, selects %i', (includeInReport, choice, expectedCount) => {
-    const photo = buildPhoto({ annotation: { includeInReport } });
-
-    expect(filterSelectedPhotos([photo], { [photo.id]: choice })).toHaveLength(expectedCount);
-  });
-});
-
-describe('getReportFileName', () => {
-  it('joins the reference, the title and the local date', () => {
-    const report = { generatedAt: new Date(2027, 0, 8, 23, 30).toISOString() };
-
-    expect(getReportFileName(report, buildProject({ reference: 'P-0042' }))).toBe(
-      'P-0042 Kitchen rewire 2027-01-08.pdf',
-    );
   });
 });

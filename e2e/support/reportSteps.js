@@ -1,15 +1,13 @@
 // What a user does in Report Builder and Report Preview.
 import { expect } from '@playwright/test';
+import { getButton } from './controls.js';
+import { PROJECT_TITLE } from './createCompany.js';
 
 const SIGNATURE_POINT_COUNT = 40;
 
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Starts on Projects, and opens Report Builder for "Kitchen rewire". */
+/** Starts on Projects, and opens Report Builder for PROJECT_TITLE. */
 export async function openBuilder(device) {
-  await device.openProject('Kitchen rewire');
+  await device.openProject(PROJECT_TITLE);
   await getButton(device.page, 'Generate Report').click();
   await expect(device.page.getByRole('heading', { name: 'New report' })).toBeVisible();
 }

@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { createMemberDevice, createOwnerDevice, renderApp } from './support/renderApp.js';
-import { pressButton } from './support/userActions.js';
+import { fillFields, pressButton } from './support/userActions.js';
 
 describe('Settings', () => {
   it('hides Branding and Team from an engineer', async () => {
@@ -9,7 +9,7 @@ describe('Settings', () => {
     await renderApp(device, { route: 'Settings' });
 
     expect(await screen.findByRole('button', { name: /^Storage/ })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^(Branding|Team)/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^(Branding|Team)/ })).not.toBeOnTheScreen();
   });
 
   it('applies the dark appearance', async () => {
@@ -26,7 +26,7 @@ describe('Branding', () => {
   it('shows a typed address in the sample header', async () => {
     await renderApp(await createOwnerDevice(), { route: 'Branding' });
 
-    fireEvent.changeText(await screen.findByLabelText('Company address'), 'Unit 4, Canal Road');
+    await fillFields({ 'Company address': 'Unit 4, Canal Road' });
 
     expect(
       await within(screen.getByLabelText('Sample report header')).findByText('Unit 4, Canal Road'),
@@ -36,7 +36,7 @@ describe('Branding', () => {
   it('keeps the typed text when the disk is full', async () => {
     const device = await createOwnerDevice();
     await renderApp(device, { route: 'Branding' });
-    fireEvent.changeText(await screen.findByLabelText('Footer text'), 'Guaranteed for 12 months');
+    await fillFields({ 'Footer text': 'Guaranteed for 12 months' });
     device.controls.setDiskFull(true);
 
     await pressButton('Save');
@@ -47,7 +47,7 @@ describe('Branding', () => {
 
   it('asks before discarding typed text', async () => {
     await renderApp(await createOwnerDevice(), { route: 'Branding' });
-    fireEvent.changeText(await screen.findByLabelText('Phone'), '0113 496 0123');
+    await fillFields({ Phone: '0113 496 0123' });
 
     await pressButton('Back');
 
@@ -60,7 +60,7 @@ describe('Branding', () => {
       .spyOn(device.getPlatform().imagePicker, 'pickImages')
       .mockReturnValue(new Promise(() => {}));
     await renderApp(device, { route: 'Branding' });
-    fireEvent.changeText(await screen.findByLabelText('Phone'), '0113 496 0123');
+    await fillFields({ Phone: '0113 496 0123' });
     await pressButton('Add logo');
     await waitFor(() => expect(pickImages).toHaveBeenCalled());
     screen.unmount();
@@ -79,14 +79,14 @@ describe('Team', () => {
     await renderApp(device, { route: 'Invite' });
 
     expect(await screen.findAllByRole('radio', { name: /^(Engineer|Office),/ })).toHaveLength(2);
-    expect(screen.queryByRole('radio', { name: /^(Admin|Owner),/ })).toBeNull();
+    expect(screen.queryByRole('radio', { name: /^(Admin|Owner),/ })).not.toBeOnTheScreen();
   });
 
   it('says that an invited address is already a member', async () => {
     const device = await createOwnerDevice();
     await renderApp(device, { route: 'Invite' });
 
-    fireEvent.changeText(await screen.findByLabelText('E-mail'), device.getSession().state.getState().user.email);
+    await fillFields({ 'E-mail': device.getSession().state.getState().user.email });
     await pressButton('Send invite');
 
     expect(await screen.findByText('That person is already in your team.')).toBeOnTheScreen();

@@ -1,0 +1,10 @@
+import { VIEWPORTS } from '../../dev/preview/src/viewports.js';
+
+export const VARIANTS = {
+  phone: { viewport: VIEWPORTS.phone, suffix: 'phone', colorSchemes: ['light', 'dark'] },
+  tablet: { viewport: VIEWPORTS.tablet, suffix: 'tablet', colorSchemes: ['light', 'dark'] },
+  narrow: { viewport: VIEWPORTS.narrow, suffix: 'narrow-phone', colorSchemes: ['light'] },
+  largeText: { viewport: VIEWPORTS.phone, suffix: 'large-text-phone', colorSchemes: ['light'], textScale: 1.3 },
+};
+
+export const ALL_VARIANTS = Object.keys(VARIANTS);
