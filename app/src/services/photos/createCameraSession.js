@@ -45,27 +45,27 @@ export function createCameraSession({ projectId, beforePhotoId = null, captures,
     try {
       picture = await runExclusively(takePicture);
     } catch {
-      recordMissedShot();
-      if (request.annotation.beforePhotoId) pairNextShot();
+      recordMissedShot(request.annotation);
       return false;
     }
     try {
       await captures.saveCapture({ ...request, picture });
       return true;
     } catch (saveError) {
-      recordSaveError(saveError);
+      recordSaveError(saveError, request.annotation);
       return false;
     }
   }
 
   // Unless its file has gone, the picture stays with the capture service for a retry.
-  function recordSaveError(saveError) {
-    if (getErrorCode(saveError) === 'file_missing') recordMissedShot();
+  function recordSaveError(saveError, annotation) {
+    if (getErrorCode(saveError) === 'file_missing') recordMissedShot(annotation);
     else state.setState({ saveError });
   }
 
-  function recordMissedShot() {
+  function recordMissedShot(annotation) {
     state.setState(({ missedCount }) => ({ missedCount: missedCount + 1 }));
+    if (annotation?.beforePhotoId) pairNextShot();
   }
 
   /** Resolves when the shots queued so far have settled, to whether all of them were saved. */
@@ -77,7 +77,7 @@ export function createCameraSession({ projectId, beforePhotoId = null, captures,
   /** Resolves to whether no unsaved shot remains. */
   async function retryUnsavedShots() {
     const saveErrors = await captures.resumeCaptures();
-    saveErrors.forEach(recordSaveError);
+    for (const saveError of saveErrors) recordSaveError(saveError);
     return captures.state.getState().unsavedCount === 0;
   }
 

@@ -123,6 +123,16 @@ describe('createCameraSession', () => {
     expect(listSavedAnnotations()).toEqual([{ stage: 'after', beforePhotoId: 'before-id' }, { stage: 'after' }]);
   });
 
+  it('pairs the next shot when the file of the first has gone', async () => {
+    const { captures, pressShutter, listSavedAnnotations } = createTestSession({ beforePhotoId: 'before-id' });
+    captures.saveCapture.mockRejectedValueOnce(new AppError('file_missing', 'picture does not exist'));
+    await pressShutter({ stage: 'after' });
+
+    await pressShutter({ stage: 'after' });
+
+    expect(listSavedAnnotations().at(-1)).toEqual({ stage: 'after', beforePhotoId: 'before-id' });
+  });
+
   it('pairs the next shot when the camera rejects the first', async () => {
     const { pressShutter, listSavedAnnotations } = createTestSession({ beforePhotoId: 'before-id' });
     await pressShutter({ takePicture: rejectCapture });
