@@ -51,6 +51,7 @@ export async function createApp({ config, database, blobStore, mailer, clock }) 
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
+    routerOptions: { ignoreTrailingSlash: true },
   });
   const services = createServices({ config, database, blobStore, mailer, clock, logger: app.log });
   app.decorate('services', services);

@@ -29,5 +29,7 @@ async function stopServer(signal) {
 
 const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 app.log.info({ migrationNames, storage: config.storage.type }, 'starting');
+// Reports a wrong bucket or access key at once. The server still starts, because records sync without the store.
+blobStore.openBlob('startup-check').catch((error) => app.log.error({ err: error }, 'the blob store is unavailable'));
 await app.listen({ host: config.host, port: config.port });
 await stopServer(await stopSignal);

@@ -11,5 +11,5 @@ await migrateDatabase(config.database.url);
 const database = createPostgresDatabase(config.database);
 const databaseEpoch = await finishRestore({ database, clock: systemClock }).finally(database.close);
 
-console.log(`databaseEpoch is now ${databaseEpoch}, and every session is revoked.`);
+console.log(`databaseEpoch is now ${databaseEpoch}, and every session and report link is revoked.`);
 console.log('Ask each owner to recheck Team: removals and role changes made after the backup are undone.');

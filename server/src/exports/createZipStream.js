@@ -1,46 +1,61 @@
-import { PassThrough } from 'node:stream';
-import { promisify } from 'node:util';
+import { Readable } from 'node:stream';
 import { crc32 } from 'node:zlib';
 import { configure, Uint8ArrayReader, ZipWriter } from '@zip.js/zip.js';
 
-configure({ useWebWorkers: false, chunkSize: 4 * 1024 * 1024 });
+// `maxWorkers` counts the entries being written in the whole process. At its default, two slow clients stall the rest.
+configure({ useWebWorkers: false, maxWorkers: Number.MAX_SAFE_INTEGER, chunkSize: 4 * 1024 * 1024 });
 
 // JPEGs and PDFs are compressed already. `passThrough` takes the CRC from zlib, which is seven times as fast.
 const ENTRY_OPTIONS = { passThrough: true, compressionMethod: 0, dataDescriptor: false };
+// An entry's CRC precedes its bytes, so a file is held in memory up to this size, and read twice above it.
+export const MAX_BUFFERED_BYTES = 12 * 1024 * 1024;
 
 /**
- * Streams a ZIP archive, holding at most two of its files in memory. A failure destroys the stream.
+ * Streams a ZIP archive. A failure destroys the stream, and destroying the stream stops the reads.
  *
  * @param {({ path: string, text: string } | { path: string, remoteKey: string })[]} entries
  */
 export function createZipStream(entries, openBlob) {
-  const output = new PassThrough();
+  const { readable, writable } = new TransformStream();
+  const writer = new ZipWriter(writable);
 
-  async function readEntry({ text, remoteKey }) {
-    if (!remoteKey) return Buffer.from(text);
-    const { stream } = await openBlob(remoteKey);
-    return Buffer.concat(await stream.toArray());
+  /** Resolves to `{ byteCount, checksum, bytes }`, without `bytes` for a large file. */
+  async function readContent({ text, remoteKey }) {
+    if (!remoteKey) return describeBytes(Buffer.from(text));
+    const { stream, byteCount } = await openBlob(remoteKey);
+    if (byteCount <= MAX_BUFFERED_BYTES) return describeBytes(Buffer.concat(await stream.toArray()));
+
+    let checksum = 0;
+    for await (const chunk of stream) checksum = crc32(chunk, checksum);
+    return { byteCount, checksum };
   }
 
-  async function writeArchive() {
-    const writeChunk = promisify(output.write).bind(output);
-    const writer = new ZipWriter(new WritableStream({ write: (chunk) => writeChunk(chunk) }));
-    const addEntry = ({ path }, bytes) =>
-      writer.add(path, new Uint8ArrayReader(bytes), {
-        ...ENTRY_OPTIONS,
-        uncompressedSize: bytes.length,
-        crc32: crc32(bytes),
-      });
+  async function* readChunks(remoteKey) {
+    yield* (await openBlob(remoteKey)).stream;
+  }
 
-    let bytes = await readEntry(entries[0]);
+  function addEntry({ path, remoteKey }, { byteCount, checksum, bytes }) {
+    const reader = bytes
+      ? new Uint8ArrayReader(bytes)
+      : { readable: ReadableStream.from(readChunks(remoteKey)), size: byteCount };
+    return writer.add(path, reader, { ...ENTRY_OPTIONS, uncompressedSize: byteCount, crc32: checksum });
+  }
+
+  /** Reads each file while the previous one is being sent. */
+  async function writeArchive() {
+    let content = await readContent(entries[0]);
     for (const [index, entry] of entries.entries()) {
       const nextEntry = entries[index + 1];
-      [bytes] = await Promise.all([nextEntry && readEntry(nextEntry), addEntry(entry, bytes)]);
+      [content] = await Promise.all([nextEntry && readContent(nextEntry), addEntry(entry, content)]);
     }
     await writer.close();
-    output.end();
   }
 
+  const output = Readable.fromWeb(readable);
   writeArchive().catch((error) => output.destroy(error));
   return output;
+}
+
+function describeBytes(bytes) {
+  return { byteCount: bytes.length, checksum: crc32(bytes), bytes };
 }

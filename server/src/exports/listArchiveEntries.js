@@ -1,5 +1,6 @@
-import { getDisplayName, sanitiseBaseName, sortPhotos, STAGES } from '@workmark/domain';
 import { extname } from 'node:path';
+import { getDisplayName, sanitiseBaseName, sortPhotos, STAGES } from '@workmark/domain';
+import { computeSha256 } from '../computeSha256.js';
 import { formatCaptureCsv } from './formatCaptureCsv.js';
 import { formatReadme } from './formatReadme.js';
 
@@ -10,12 +11,16 @@ export function listArchiveEntries({ photos, reports, members, ...context }) {
   const reportFiles = reports.map(describeReportFile);
   const storedFiles = [...photoFiles, ...reportFiles].filter((file) => file.remoteKey);
 
-  return [
-    { path: 'README.txt', text: formatReadme({ ...context, photoFiles, reportFiles }) },
-    { path: 'photos.csv', text: formatCaptureCsv(photoFiles) },
-    { path: 'SHA256SUMS', text: storedFiles.map(({ sha256, path }) => `${sha256}  ${path}\n`).join('') },
-    ...storedFiles,
+  const textFiles = [
+    describeTextFile('README.txt', formatReadme({ ...context, photoFiles, reportFiles })),
+    describeTextFile('photos.csv', formatCaptureCsv(photoFiles)),
   ];
+  const checksumLines = [...textFiles, ...storedFiles].map(({ sha256, path }) => `${sha256}  ${path}\n`);
+  return [...textFiles, { path: 'SHA256SUMS', text: checksumLines.join('') }, ...storedFiles];
+}
+
+function describeTextFile(path, text) {
+  return { path, text, sha256: computeSha256(text) };
 }
 
 function describePhotoFile(photo, number, userNames) {

@@ -32,7 +32,7 @@ export function renderLinkPage(basePath, token, { link, report, workspace, hasLo
         </div>
         <p class="note">This link works until ${formatUtcDate(link.expiresAt)}. Download the PDF to keep it.</p>
       </section>
-      <object data="${linkPath}/pdf" type="application/pdf" title="${report.title}"></object>
+      <object data="${linkPath}/pdf#navpanes=0" type="application/pdf" title="${report.title}"></object>
       <footer>
         ${renderWordmark(basePath)}
         <a href="${basePath}/verify">Check a report</a>

@@ -33,7 +33,8 @@ const SECURITY_HEADERS = {
   'x-robots-tag': 'noindex, nofollow',
 };
 
-const tokenParamsSchema = z.object({ token: z.string() });
+// A link that is copied out of a sentence can bring the punctuation that follows it.
+const tokenParamsSchema = z.object({ token: z.string().overwrite((text) => text.split(/[^\w-]/)[0]) });
 
 export async function registerPageRoutes(app, { publicUrl }) {
   const { reportLinks, verification } = app.services;

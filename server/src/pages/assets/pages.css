@@ -51,6 +51,7 @@ body {
     15px/1.5 Alexandria,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 main {
   display: grid;
@@ -72,6 +73,7 @@ h1 {
   font-weight: 800;
   letter-spacing: -0.4px;
   line-height: 1.25;
+  text-wrap: balance;
 }
 h1.large {
   margin: 12px 0 8px;
@@ -252,7 +254,8 @@ dd {
 }
 .company img {
   max-width: 180px;
-  height: 56px;
+  height: 64px;
+  padding: 6px;
   border-radius: 10px;
   background: #ffffff;
   object-fit: contain;
