@@ -1,4 +1,4 @@
-import { hashContent } from '../dev/src/device/createCrypto.js';
+import { computeSha256 } from '@workmark/server/src/computeSha256.js';
 import { PROJECT_TITLE, USERS_BY_ROLE } from './support/createCompany.js';
 import { expect, test } from './support/fixtures.js';
 import { listUploadedPhotos } from './support/syncSteps.js';
@@ -70,7 +70,7 @@ test('uploads the original of a photo that was taken offline before a reload', a
 
   await expect(getUploadedTiles(page)).toHaveCount(1);
   const [photo] = await listUploadedPhotos(owner);
-  expect(hashContent(await owner.downloadFile(`/photos/${photo.id}/file`))).toBe(photo.capture.sha256);
+  expect(computeSha256(await owner.downloadFile(`/photos/${photo.id}/file`))).toBe(photo.capture.sha256);
 });
 
 test.describe('in the browser’s emulated offline mode', () => {

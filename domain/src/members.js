@@ -12,7 +12,11 @@ export function isInviteExpired(member, nowMs) {
   return member.status === 'invited' && nowMs >= getInviteExpiryMs(member);
 }
 
+export function isActiveOwner({ role, status }) {
+  return role === 'owner' && status === 'active';
+}
+
 export function isLastOwner(member, members) {
-  const owners = members.filter(({ role, status }) => role === 'owner' && status === 'active');
+  const owners = members.filter(isActiveOwner);
   return owners.length === 1 && owners[0].id === member.id;
 }

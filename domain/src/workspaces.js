@@ -1,4 +1,4 @@
-export const DEFAULT_ACCENT_COLOUR = '#F2C31B';
+const DEFAULT_ACCENT_COLOUR = '#F2C31B';
 
 export function createWorkspaceRecord({ id, name, createdAt }) {
   return {

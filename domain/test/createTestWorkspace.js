@@ -22,7 +22,7 @@ export function createTestWorkspace(initialRecords = {}) {
   };
 
   /** Resolves to the record that the mutation writes. */
-  async function apply(type, { actor = { userId: randomUUID(), role: 'owner' }, ...overrides }) {
+  async function applyAndStore(type, { actor = { userId: randomUUID(), role: 'owner' }, ...overrides }) {
     const context = { records, workspaceId: workspace.id, actor, receivedAt: RECEIVED_AT };
     const changes = await applyMutation(parseMutation(buildMutation(type, overrides)), context);
     for (const change of changes) {
@@ -32,5 +32,5 @@ export function createTestWorkspace(initialRecords = {}) {
     return changes.at(-1).record;
   }
 
-  return { id: workspace.id, applyMutation: apply, getRecord: records.getRecord };
+  return { id: workspace.id, applyMutation: applyAndStore, getRecord: records.getRecord };
 }

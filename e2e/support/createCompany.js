@@ -2,9 +2,9 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { buildCapture } from '@workmark/domain/test/factories.js';
+import { computeSha256 } from '@workmark/server/src/computeSha256.js';
 import sharp from 'sharp';
 import { listJpegPaths } from '../../dev/src/device/createCameraSource.js';
-import { hashContent } from '../../dev/src/device/createCrypto.js';
 import { getCameraDirectory } from '../../dev/src/scenes/renderScenes.js';
 
 export const USERS_BY_ROLE = {
@@ -36,7 +36,7 @@ async function createPhoto(owner, { projectId, capturedAt, imagePath, ...photo }
   const { id = randomUUID(), capture: captureOverrides, isUploaded = true, isDeleted = false, ...annotation } = photo;
   const bytes = await readFile(imagePath);
   const { width: widthPx, height: heightPx } = (await sharp(bytes).metadata()).autoOrient;
-  const sha256 = hashContent(bytes);
+  const sha256 = computeSha256(bytes);
   const capture = buildCapture({ id, projectId, capturedAt, widthPx, heightPx, sha256, ...captureOverrides });
 
   await owner.pushMutations([{ type: 'photo.create', recordId: id, fields: { capture, annotation } }]);

@@ -1,11 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createUploadedLogo, createUploadedPhoto, createUploadedReport } from './support/fixtures.js';
-import { buildErrorResponse } from './support/helpers.js';
-import { addMember, createOwner, inviteMember, signIn } from './support/testClient.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
+import { addMember, buildErrorResponse, createOwner, inviteMember, signIn } from './support/testClient.js';
 import { listStoredFiles } from './support/uploads.js';
-import { useTestServer } from './support/useTestServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let owner;
 
 beforeEach(async () => {

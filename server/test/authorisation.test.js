@@ -13,13 +13,19 @@ import {
   createUploadedPhoto,
   createUploadedReport,
 } from './support/fixtures.js';
-import { buildErrorResponse } from './support/helpers.js';
-import { addMember, createEmail, createOwner, createTestClient, inviteMember } from './support/testClient.js';
-import { useTestServer } from './support/useTestServer.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
+import {
+  addMember,
+  buildErrorResponse,
+  createEmail,
+  createOwner,
+  createTestClient,
+  inviteMember,
+} from './support/testClient.js';
 
 const SITE_FIELDS = { line1: '14 Mill Lane', town: 'Harrogate' };
 
-const server = useTestServer();
+const server = setUpTestServer();
 // The clients of one workspace by role, and the records of that workspace.
 const clients = {};
 let customerId, siteId, projectId, photo, report, logo, invite, link;

@@ -1,18 +1,18 @@
 import { buildCapture } from '@workmark/domain/test/factories.js';
-import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { computeSha256 } from '../src/computeSha256.js';
 import {
   commitMutation,
-  computeSha256,
   createNoiseImage,
   createProject,
   createUploadedReport,
   uploadPhoto,
 } from './support/fixtures.js';
+import { readArchive } from './support/readArchive.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
 import { createOwner } from './support/testClient.js';
-import { useTestServer } from './support/useTestServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let owner;
 let projectId;
 
@@ -29,14 +29,8 @@ async function addPhoto({ isUploaded = true, capture: captureFields, ...annotati
   return { id: capture.id, bytes };
 }
 
-/** Returns the archive's files by path, after checking each CRC. */
 async function downloadExport() {
-  const bytes = await owner.requestBody('GET', `/projects/${projectId}/export`);
-  const reader = new ZipReader(new Uint8ArrayReader(new Uint8Array(bytes)), { checkSignature: true });
-  const files = {};
-  for (const entry of await reader.getEntries())
-    files[entry.filename] = Buffer.from(await entry.getData(new Uint8ArrayWriter()));
-  return files;
+  return readArchive(await owner.requestBody('GET', `/projects/${projectId}/export`));
 }
 
 async function downloadText(path) {
@@ -60,7 +54,14 @@ describe('GET /projects/:id/export', () => {
     const photo = await addPhoto({ stage: 'before' });
     await addPhoto({ stage: 'after', isUploaded: false });
 
-    expect(await downloadText('SHA256SUMS')).toBe(`${computeSha256(photo.bytes)}  photos/1 Before/0001.jpg\n`);
+    const files = await downloadExport();
+
+    expect(files.SHA256SUMS.toString().split('\n')).toEqual([
+      `${computeSha256(files['README.txt'])}  README.txt`,
+      `${computeSha256(files['photos.csv'])}  photos.csv`,
+      `${computeSha256(photo.bytes)}  photos/1 Before/0001.jpg`,
+      '',
+    ]);
   });
 
   it('lists a photo that is not uploaded', async () => {

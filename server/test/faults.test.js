@@ -1,7 +1,8 @@
 import { rename } from 'node:fs/promises';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createSmtpMailer } from '../src/index.js';
-import { getDatabaseName, replaceDatabaseName, runSql } from './support/databases.js';
+import { interleaveAfterCall, runConcurrently } from './support/concurrency.js';
+import { getDatabaseName, getMaintenanceUrl, runSql } from './support/databases.js';
 import {
   buildCustomerMutation,
   createPendingPhoto,
@@ -9,13 +10,12 @@ import {
   createUploadedPhoto,
   uploadPhoto,
 } from './support/fixtures.js';
-import { buildErrorResponse, interleaveAfterCall, runConcurrently } from './support/helpers.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
 import { startSmtpServer } from './support/startSmtpServer.js';
-import { createEmail, createOwner, signIn } from './support/testClient.js';
+import { buildErrorResponse, createEmail, createOwner, signIn } from './support/testClient.js';
 import { listStagedFiles, listStoredFiles } from './support/uploads.js';
-import { useTestServer } from './support/useTestServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let owner;
 
 beforeEach(async () => {
@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 describe('when database connections drop', () => {
-  const runAdminSql = (...args) => runSql(replaceDatabaseName(server.databaseUrl, 'postgres'), ...args);
+  const runAdminSql = (...args) => runSql(getMaintenanceUrl(server.databaseUrl), ...args);
 
   async function stopDatabase() {
     const name = getDatabaseName(server.databaseUrl);
@@ -150,7 +150,7 @@ describe('when the storage volume is missing', () => {
 describe('when SMTP is down', () => {
   /** Returns a function that ends the outage. */
   async function stopSmtp() {
-    const smtpServer = await startSmtpServer();
+    const smtpServer = await startSmtpServer(vi.fn());
     await smtpServer.close();
     const { sendMail } = createSmtpMailer({ url: smtpServer.url, from: 'no-reply@workmark.example' });
     return vi.spyOn(server.mailer, 'sendMail').mockImplementation(sendMail).mockRestore;

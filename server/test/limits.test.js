@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@workmark/domain';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { runConcurrently } from './support/concurrency.js';
 import { buildCustomerMutation, buildPhotoForm, preparePhoto, uploadPhoto } from './support/fixtures.js';
-import { buildErrorResponse, runConcurrently } from './support/helpers.js';
-import { createEmail, createOwner, createTestClient, inviteMember } from './support/testClient.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
+import { buildErrorResponse, createEmail, createOwner, createTestClient, inviteMember } from './support/testClient.js';
 import { encodeForm, listStagedFiles, openRequest } from './support/uploads.js';
-import { useTestServer } from './support/useTestServer.js';
 
 const TOO_LARGE_RESPONSE = buildErrorResponse(413, 'too_large');
 
@@ -19,7 +19,7 @@ async function requestCodesFrom(server, forwardedAddresses) {
 }
 
 describe('size limits', () => {
-  const server = useTestServer();
+  const server = setUpTestServer();
   let owner;
 
   beforeAll(async () => {
@@ -79,7 +79,7 @@ describe('size limits', () => {
 });
 
 describe('rate limits behind a trusted proxy', () => {
-  const server = useTestServer({ config: { rateLimitPerMinute: 2, trustProxy: '127.0.0.1' } });
+  const server = setUpTestServer({ config: { rateLimitPerMinute: 2, trustProxy: '127.0.0.1' } });
   let owner;
   let otherOwner;
 
@@ -117,7 +117,7 @@ describe('rate limits behind a trusted proxy', () => {
 });
 
 describe('rate limits without a trusted proxy', () => {
-  const server = useTestServer({ config: { rateLimitPerMinute: 2 } });
+  const server = setUpTestServer({ config: { rateLimitPerMinute: 2 } });
 
   it('ignores X-Forwarded-For', async () => {
     expect(await requestCodesFrom(server, ['192.0.2.1', '192.0.2.2', '192.0.2.3'])).toEqual([204, 204, 429]);

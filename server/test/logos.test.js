@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { computeSha256, createNoiseImage, createUploadedLogo } from './support/fixtures.js';
-import { buildErrorResponse } from './support/helpers.js';
-import { addMember, createOwner } from './support/testClient.js';
-import { useTestServer } from './support/useTestServer.js';
+import { computeSha256 } from '../src/computeSha256.js';
+import { createNoiseImage, createUploadedLogo } from './support/fixtures.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
+import { addMember, buildErrorResponse, createOwner } from './support/testClient.js';
 
 const INVALID_LOGOS = [
   ['text', Buffer.from('Acme Electrical')],
@@ -12,7 +12,7 @@ const INVALID_LOGOS = [
   ['a truncated PNG', (await createNoiseImage().png().toBuffer()).subarray(0, 500)],
 ];
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 describe('/logos/:id', () => {
   let owner;

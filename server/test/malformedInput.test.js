@@ -12,10 +12,9 @@ import {
   createProject,
   createUploadedReport,
 } from './support/fixtures.js';
-import { buildErrorResponse } from './support/helpers.js';
-import { createOwner } from './support/testClient.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
+import { buildErrorResponse, createOwner } from './support/testClient.js';
 import { encodeForm, listStagedFiles } from './support/uploads.js';
-import { useTestServer } from './support/useTestServer.js';
 
 const PARAMETERS = {
   seed: Number(process.env.PROPERTY_SEED ?? 1),
@@ -47,7 +46,7 @@ function assertProperty(arbitrary, check) {
   return fc.assert(fc.asyncProperty(arbitrary, check), PARAMETERS);
 }
 
-const server = useTestServer();
+const server = setUpTestServer();
 let owner;
 let photo;
 

@@ -1,11 +1,19 @@
 import { DAY_MS } from '@workmark/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { interleaveAfterCall, runConcurrently } from './support/concurrency.js';
 import { buildCustomerMutation, createUploadedPhoto } from './support/fixtures.js';
-import { buildErrorResponse, interleaveAfterCall, runConcurrently } from './support/helpers.js';
-import { addMember, createEmail, createOwner, createTestClient, inviteMember, signIn } from './support/testClient.js';
-import { useTestServer } from './support/useTestServer.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
+import {
+  addMember,
+  buildErrorResponse,
+  createEmail,
+  createOwner,
+  createTestClient,
+  inviteMember,
+  signIn,
+} from './support/testClient.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let owner;
 
 beforeEach(async () => {

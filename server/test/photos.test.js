@@ -1,20 +1,20 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { computeSha256 } from '../src/computeSha256.js';
+import { interleaveAfterCall, runConcurrently } from './support/concurrency.js';
 import {
   buildPhotoForm,
   commitMutation,
-  computeSha256,
   createNoiseImage,
   createPendingPhoto,
   createUploadedPhoto,
   preparePhoto,
   uploadPhoto,
 } from './support/fixtures.js';
-import { buildErrorResponse, interleaveAfterCall, runConcurrently } from './support/helpers.js';
-import { createOwner } from './support/testClient.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
+import { buildErrorResponse, createOwner } from './support/testClient.js';
 import { listStagedFiles, listStoredFiles, startPartialUpload, waitForStagedFileCount } from './support/uploads.js';
-import { useTestServer } from './support/useTestServer.js';
 
 const UNDECODABLE_FILES = [
   ['a damaged JPEG', Buffer.from('ffd8ffe000104a46494600deadbeef', 'hex')],
@@ -23,7 +23,7 @@ const UNDECODABLE_FILES = [
   ['an empty file', Buffer.alloc(0)],
 ];
 
-const server = useTestServer();
+const server = setUpTestServer();
 let owner;
 
 beforeEach(async () => {

@@ -3,6 +3,7 @@ import { DAY_MS } from '@workmark/domain';
 import { buildCapture, buildMutation } from '@workmark/domain/test/factories.js';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { getTimestamp, MINUTE_MS } from '../src/clock.js';
+import { runConcurrently } from './support/concurrency.js';
 import {
   buildCustomerMutation,
   commitMutation,
@@ -11,11 +12,10 @@ import {
   createPendingReport,
   createProject,
 } from './support/fixtures.js';
-import { runConcurrently } from './support/helpers.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
 import { addMember, createOwner } from './support/testClient.js';
-import { useTestServer } from './support/useTestServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let owner;
 
 beforeEach(async () => {

@@ -2,11 +2,10 @@ import { DAY_MS } from '@workmark/domain';
 import { describe, expect, it } from 'vitest';
 import { finishRestore } from '../src/index.js';
 import { createPendingReport, createUploadedReport } from './support/fixtures.js';
-import { buildErrorResponse } from './support/helpers.js';
-import { createOwner } from './support/testClient.js';
-import { useTestServer } from './support/useTestServer.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
+import { buildErrorResponse, createOwner } from './support/testClient.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 async function createLink(reportFields) {
   const owner = await createOwner(server);
@@ -31,6 +30,15 @@ describe('a report link', () => {
     const { headers } = await fetch(`${pageUrl}/pdf`);
 
     expect(decodeURIComponent(headers.get('content-disposition'))).toContain("UTF-8''Flat 2 3 – Łódź.pdf");
+  });
+
+  it.each(['.', ').', '%20', '/'])('opens the same page with a trailing "%s"', async (suffix) => {
+    const { pageUrl } = await createLink();
+    const expectedPage = await (await fetch(pageUrl)).text();
+
+    const response = await fetch(pageUrl + suffix);
+
+    expect(await response.text()).toBe(expectedPage);
   });
 
   it('forbids indexing', async () => {

@@ -1,10 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { computeSha256, createPendingReport } from './support/fixtures.js';
-import { buildErrorResponse } from './support/helpers.js';
-import { createOwner } from './support/testClient.js';
-import { useTestServer } from './support/useTestServer.js';
+import { computeSha256 } from '../src/computeSha256.js';
+import { createPendingReport } from './support/fixtures.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
+import { buildErrorResponse, createOwner } from './support/testClient.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 describe('/reports/:id/pdf', () => {
   let owner;

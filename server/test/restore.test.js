@@ -11,7 +11,8 @@ import {
   copyDatabase,
   createEmptyDatabase,
   getDevelopmentDatabaseUrl,
-  replaceDatabaseName,
+  getMaintenanceUrl,
+  runSql,
 } from './support/databases.js';
 import {
   buildCustomerMutation,
@@ -22,9 +23,9 @@ import {
   createUploadedReport,
   uploadPhoto,
 } from './support/fixtures.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
 import { startServerProcess } from './support/startServerProcess.js';
 import { createOwner, createTestClient, signIn } from './support/testClient.js';
-import { useTestServer } from './support/useTestServer.js';
 
 const COMMAND_PATH = fileURLToPath(new URL('../src/commands/finishRestore.js', import.meta.url));
 
@@ -40,12 +41,17 @@ async function dumpAndRestore(databaseUrl, directory) {
 }
 
 // A developer whose PostgreSQL runs in a container may have no client programs of its version.
-function canRunPgDump() {
-  const maintenanceUrl = replaceDatabaseName(getDevelopmentDatabaseUrl(), 'postgres');
-  return spawnSync('pg_dump', ['--schema-only', maintenanceUrl]).status === 0;
+async function hasMatchingPgDump() {
+  const maintenanceUrl = getMaintenanceUrl(getDevelopmentDatabaseUrl());
+  const [{ server_version: serverVersion }] = await runSql(maintenanceUrl, 'SHOW server_version');
+  const { status, stdout } = spawnSync('pg_dump', ['--version'], { encoding: 'utf8' });
+  return status === 0 && stdout.includes(`(PostgreSQL) ${parseInt(serverVersion, 10)}.`);
 }
 
-const BACKUP_METHODS = [['a database copy', copyDatabase], ...(canRunPgDump() ? [['pg_dump', dumpAndRestore]] : [])];
+const BACKUP_METHODS = [
+  ['a database copy', copyDatabase],
+  ...((await hasMatchingPgDump()) ? [['pg_dump', dumpAndRestore]] : []),
+];
 
 describe.each(BACKUP_METHODS)('after a restore from %s', (methodName, backUpDatabase) => {
   const cleanups = [];
@@ -127,7 +133,7 @@ describe.each(BACKUP_METHODS)('after a restore from %s', (methodName, backUpData
 });
 
 describe('finishRestore', () => {
-  const server = useTestServer();
+  const server = setUpTestServer();
 
   it('gives a deleted photo another 30 days', async () => {
     const owner = await createOwner(server);

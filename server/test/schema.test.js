@@ -1,12 +1,12 @@
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { migrateDatabase } from '../src/index.js';
+import { runConcurrently } from './support/concurrency.js';
 import { createEmptyDatabase, runSql } from './support/databases.js';
 import { createProject, createUploadedPhoto, createUploadedReport } from './support/fixtures.js';
-import { runConcurrently } from './support/helpers.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
 import { createOwner } from './support/testClient.js';
-import { useTestServer } from './support/useTestServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 describe('database constraints', () => {
   let photo;

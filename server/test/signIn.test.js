@@ -1,14 +1,14 @@
 import { DAY_MS } from '@workmark/domain';
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../src/clock.js';
+import { computeSha256 } from '../src/computeSha256.js';
 import { hashToken } from '../src/services/tokens.js';
+import { runConcurrently } from './support/concurrency.js';
 import { runSql } from './support/databases.js';
-import { computeSha256 } from './support/fixtures.js';
-import { buildErrorResponse, runConcurrently } from './support/helpers.js';
-import { createEmail, createTestClient, signIn } from './support/testClient.js';
-import { useTestServer } from './support/useTestServer.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
+import { buildErrorResponse, createEmail, createTestClient, signIn } from './support/testClient.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 const requestCode = (email) => createTestClient(server).request('POST', '/auth/code', { email });
 const verifyCode = (email, code) => createTestClient(server).request('POST', '/auth/verify', { email, code });

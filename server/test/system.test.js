@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { buildErrorResponse } from './support/helpers.js';
-import { createTestClient } from './support/testClient.js';
-import { useTestServer } from './support/useTestServer.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
+import { buildErrorResponse, createTestClient } from './support/testClient.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 const requestPath = (path) => createTestClient(server).request('GET', path);
 

@@ -1,16 +1,16 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { computeSha256 } from '../src/computeSha256.js';
 import {
-  computeSha256,
   createPendingPhoto,
   createPendingReport,
   createUploadedPhoto,
   createUploadedReport,
 } from './support/fixtures.js';
+import { setUpTestServer } from './support/setUpTestServer.js';
 import { startTestServer } from './support/startTestServer.js';
 import { createOwner } from './support/testClient.js';
-import { useTestServer } from './support/useTestServer.js';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 async function getResultPage({ bytes }) {
   return (await fetch(`${server.url}/verify?sha256=${computeSha256(bytes)}`)).text();

@@ -2,8 +2,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import { APP_DIRECTORY } from '../paths.js';
 
-const ASSET_DIRECTORY = path.resolve(import.meta.dirname, '../../../app/assets');
+const ASSET_DIRECTORY = path.join(APP_DIRECTORY, 'assets');
 const SIZE_PX = 1024;
 
 function renderSvg(svg) {

@@ -6,6 +6,7 @@ import { annotationSchema, LIMITS, reportOptionsSchema } from '@workmark/domain'
 import { listJpegPaths } from '../device/createCameraSource.js';
 import { createReport } from '../reports/reportActions.js';
 import { createSampleProject, startSampleCompany } from '../reports/startSampleCompany.js';
+import { loadEnvFile } from '../runner/loadEnvFile.js';
 import { getCameraDirectory } from '../scenes/renderScenes.js';
 
 const USAGE =
@@ -77,6 +78,7 @@ async function writeSampleReport({ imagePaths, caption, layout, showLocation, ou
   }
 }
 
+loadEnvFile();
 try {
   await writeSampleReport(await parseOptions());
 } catch (error) {

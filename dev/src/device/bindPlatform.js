@@ -43,15 +43,10 @@ function bindClock({ clock, timeSettings }, appProcess) {
 }
 
 export function bindPlatform(phone, appProcess) {
-  const { disk, systemUi, isAppActive, locationFix } = phone;
+  const { disk, systemUi, isAppActive } = phone;
   const { bindCapability, addCleanup } = appProcess;
   const { getDocumentUri, getCacheUri, ...fileOperations } = createFiles(disk);
   const { createUuid, ...hashOperations } = createCrypto(disk);
-
-  async function watchPosition({ onFix }) {
-    if (locationFix.getValue()) onFix(locationFix.getValue());
-    return addCleanup(locationFix.subscribe(onFix));
-  }
 
   return {
     ...bindNetwork(phone, appProcess),
@@ -64,7 +59,7 @@ export function bindPlatform(phone, appProcess) {
     images: bindCapability('images', createImages(disk)),
     imagePicker: bindCapability('imagePicker', systemUi.imagePicker),
     camera: bindCapability('camera', systemUi.camera),
-    location: bindCapability('location', { ...systemUi.location, watchPosition }),
+    location: bindCapability('location', systemUi.location),
     printer: bindCapability('printer', { printToFile: phone.printer.printToFile }),
     sharing: bindCapability('sharing', systemUi.sharing),
     appState: { isActive: isAppActive.getValue, subscribe: (listener) => addCleanup(isAppActive.subscribe(listener)) },

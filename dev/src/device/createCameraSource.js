@@ -21,12 +21,7 @@ export async function createCameraSource(disk, directory) {
   let imageIndex = 0;
   let isCapturing = false;
 
-  function showNextImage() {
-    imageIndex = (imageIndex + 1) % imagePaths.length;
-  }
-
   return {
-    showNextImage,
     /** Returns the path of the image in the viewfinder, which the next picture shows. */
     getImagePath: () => imagePaths[imageIndex],
 
@@ -35,7 +30,7 @@ export async function createCameraSource(disk, directory) {
       isCapturing = true;
       try {
         const picture = await createPicture(disk, imagePaths[imageIndex]);
-        showNextImage();
+        imageIndex = (imageIndex + 1) % imagePaths.length;
         return picture;
       } finally {
         isCapturing = false;

@@ -1,14 +1,11 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-
-export function hashContent(content) {
-  return createHash('sha256').update(content).digest('hex');
-}
+import { computeSha256 } from '@workmark/server/src/computeSha256.js';
 
 export function createCrypto(disk) {
   return {
     createUuid: () => randomUUID(),
-    hashFile: async (uri) => hashContent(await readFile(disk.getPath(uri))),
-    hashText: async (text) => hashContent(text),
+    hashFile: async (uri) => computeSha256(await readFile(disk.getPath(uri))),
+    hashText: async (text) => computeSha256(text),
   };
 }

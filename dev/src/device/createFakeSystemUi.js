@@ -1,5 +1,5 @@
 // The system's pickers, share sheet and permission prompts, answered and recorded by a test.
-import { copyFile, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 function createPermission() {
@@ -17,20 +17,11 @@ export function createFakeSystemUi(disk) {
   const locationPermission = createPermission();
   const sharedFiles = [];
   const savedFiles = [];
-  const sharedLinks = [];
   const openedUrls = [];
-  let pickedImagePaths = [];
-  let saveResult = 'saved';
 
   async function readExportedFile(uri) {
     const filePath = disk.getPath(uri);
     return { fileName: path.basename(filePath), bytes: await readFile(filePath) };
-  }
-
-  async function copyPickedImage(imagePath) {
-    const uri = disk.createCacheUri(path.extname(imagePath));
-    await copyFile(imagePath, await disk.prepareWrite(uri));
-    return { uri, fileName: path.basename(imagePath) };
   }
 
   async function openUrl(url) {
@@ -39,12 +30,12 @@ export function createFakeSystemUi(disk) {
 
   return {
     camera: cameraPermission.operations,
-    location: locationPermission.operations,
+    // The watch never reports a fix. Tests pass a location to the capture itself.
+    location: { ...locationPermission.operations, watchPosition: async () => () => {} },
     device: { openUrl, openSettings: () => openUrl('app-settings:') },
 
     imagePicker: {
-      pickImages: ({ allowsMultiple }) =>
-        Promise.all((allowsMultiple ? pickedImagePaths : pickedImagePaths.slice(0, 1)).map(copyPickedImage)),
+      pickImages: async () => [],
       getPendingImages: async () => [],
     },
 
@@ -53,28 +44,18 @@ export function createFakeSystemUi(disk) {
         sharedFiles.push({ ...(await readExportedFile(uri)), mimeType });
       },
       async saveFiles(uris) {
-        if (saveResult === 'saved') savedFiles.push(...(await Promise.all(uris.map(readExportedFile))));
-        return saveResult;
+        savedFiles.push(...(await Promise.all(uris.map(readExportedFile))));
+        return 'saved';
       },
-      async shareLink({ url, message }) {
-        sharedLinks.push({ url, message });
-      },
+      async shareLink() {},
     },
 
     controls: {
       sharedFiles,
       savedFiles,
-      sharedLinks,
       openedUrls,
       setCameraPermission: cameraPermission.setStatus,
       setLocationPermission: locationPermission.setStatus,
-      setPickedImages(imagePaths) {
-        pickedImagePaths = imagePaths;
-      },
-      /** @param result 'saved' or 'cancelled' */
-      setSaveResult(result) {
-        saveResult = result;
-      },
     },
   };
 }

@@ -5,7 +5,7 @@ const MAX_KEYS_PER_CALL = 500;
 const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 const DATABASE_NAME_PATTERN = /^[A-Za-z0-9-]{1,255}$/;
 
-const createCounters = () => ({ readKeys: [], readBytes: 0, writtenKeys: [], writtenBytes: 0, writeBatchCount: 0 });
+const createCounters = () => ({ readKeys: [], writtenBytes: 0, writeBatchCount: 0 });
 
 function assertKeyCount(keys) {
   if (keys.length > MAX_KEYS_PER_CALL) {
@@ -40,7 +40,6 @@ export function createMemoryStorage(disk) {
       async getMany(keys) {
         await yieldToEventLoop();
         assertKeyCount(keys);
-        for (const key of keys) counters.readBytes += Buffer.byteLength(values.get(key) ?? '');
         counters.readKeys.push(...keys);
         return Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null]));
       },
@@ -54,7 +53,6 @@ export function createMemoryStorage(disk) {
 
         for (const [key, value] of entries) {
           values.set(key, value);
-          counters.writtenKeys.push(key);
           counters.writtenBytes += Buffer.byteLength(key) + Buffer.byteLength(value);
         }
         counters.writeBatchCount += 1;

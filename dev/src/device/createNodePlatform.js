@@ -16,9 +16,9 @@ import { createObservable } from './createObservable.js';
 import { createPrinter } from './createPrinter.js';
 import { createTestPicture } from './createTestPicture.js';
 
-/** @param directory the root of the phone's files; by default a temporary directory that `controls.close()` removes */
-export async function createNodePlatform({ apiUrl, directory, clock = systemClock, model = 'Test phone' }) {
-  const rootDirectory = directory ?? (await mkdtemp(path.join(tmpdir(), 'workmark-device-')));
+/** The phone's files are in a temporary directory, which `controls.close()` removes. */
+export async function createNodePlatform({ apiUrl, clock = systemClock, model = 'Test phone' }) {
+  const rootDirectory = await mkdtemp(path.join(tmpdir(), 'workmark-device-'));
   const disk = createDisk(rootDirectory);
   const phone = {
     apiUrl,
@@ -31,7 +31,6 @@ export async function createNodePlatform({ apiUrl, directory, clock = systemCloc
     printer: createPrinter(disk),
     systemUi: createFakeSystemUi(disk),
     isAppActive: createObservable(true),
-    locationFix: createObservable(null),
     timeSettings: { skewMs: 0, utcOffsetMin: 0 },
   };
   const latestCall = createObservable(null);
@@ -43,7 +42,6 @@ export async function createNodePlatform({ apiUrl, directory, clock = systemCloc
     ...phone.storage.controls,
     ...phone.systemUi.controls,
     setAppActive: phone.isAppActive.setValue,
-    setLocationFix: phone.locationFix.setValue,
     subscribeToCalls: latestCall.subscribe,
     waitUntilIdle: () => appProcess.waitUntilIdle(),
     kill: () => appProcess.kill(),
@@ -69,7 +67,7 @@ export async function createNodePlatform({ apiUrl, directory, clock = systemCloc
     async close() {
       await appProcess.kill();
       await phone.printer.close();
-      if (!directory) await rm(rootDirectory, { recursive: true, force: true });
+      await rm(rootDirectory, { recursive: true, force: true });
     },
   };
 

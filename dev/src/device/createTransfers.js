@@ -25,12 +25,12 @@ function buildEnvelope({ multipart, contentType = 'application/octet-stream', fi
   };
 }
 
-/** @param waitForLink optional; resolves once the link has had the time to carry the given number of bytes */
+/** @param waitForLink resolves once the link has had the time to carry the given number of bytes */
 export function createTransfers(disk, waitForLink) {
   async function* reportProgress(chunks, totalBytes, onProgress) {
     let transferredBytes = 0;
     for await (const chunk of chunks) {
-      await waitForLink?.(chunk.length);
+      await waitForLink(chunk.length);
       yield chunk;
       transferredBytes += chunk.length;
       onProgress?.({ transferredBytes, totalBytes });

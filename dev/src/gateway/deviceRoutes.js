@@ -19,7 +19,7 @@ async function settleOperation(runOperation) {
   }
 }
 
-export async function deviceRoutes(app, { devicesDirectory, faultProxy, cameraDirectory }) {
+export async function registerDeviceRoutes(app, { devicesDirectory, faultProxy, cameraDirectory }) {
   const devicesById = new Map();
 
   async function getDevice(request) {

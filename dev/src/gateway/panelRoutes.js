@@ -10,7 +10,7 @@ const DIRECTORY_BY_PREFIX = {
   '/fonts': getPackageDirectory('@expo-google-fonts/alexandria'),
 };
 
-export async function panelRoutes(app, { mailbox, faultProxy }) {
+export async function registerPanelRoutes(app, { mailbox, faultProxy }) {
   for (const [prefix, root] of Object.entries(DIRECTORY_BY_PREFIX)) {
     app.register(fastifyStatic, { prefix, root, decorateReply: false });
   }

@@ -3,8 +3,8 @@ import fastifyProxy from '@fastify/http-proxy';
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
 import { getPackageDirectory } from '../paths.js';
-import { deviceRoutes } from './deviceRoutes.js';
-import { panelRoutes } from './panelRoutes.js';
+import { registerDeviceRoutes } from './deviceRoutes.js';
+import { registerPanelRoutes } from './panelRoutes.js';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1'];
 
@@ -33,13 +33,15 @@ export async function startGateway({ port = 0, bundle, faultProxy, mailbox, devi
   const app = Fastify({ rewriteUrl: selectPage, forceCloseConnections: true });
   app.addHook('onRequest', rejectOtherOrigins);
 
-  app.register(panelRoutes, { prefix: '/__dev', mailbox, faultProxy });
-  app.register(deviceRoutes, { prefix: '/__dev/devices', devicesDirectory, faultProxy, cameraDirectory });
+  app.register(registerPanelRoutes, { prefix: '/__dev', mailbox, faultProxy });
+  app.register(registerDeviceRoutes, { prefix: '/__dev/devices', devicesDirectory, faultProxy, cameraDirectory });
   app.register(fastifyStatic, {
     prefix: '/__dev/pdfjs',
     root: getPackageDirectory('pdfjs-dist'),
     decorateReply: false,
   });
+  // The preview's reports print this address, and the page's assets load only from the API's own origin.
+  app.get('/api/verify', (_request, reply) => reply.redirect(`${faultProxy.url}/verify`));
   app.register(fastifyProxy, {
     prefix: '/api',
     upstream: faultProxy.url,
@@ -47,9 +49,11 @@ export async function startGateway({ port = 0, bundle, faultProxy, mailbox, devi
     destroyAgent: true,
     replyOptions: { onError: reportConnectionFailure },
   });
-  if (bundle.bundlerUrl)
+  if (bundle.bundlerUrl) {
     app.register(fastifyProxy, { upstream: bundle.bundlerUrl, websocket: true, destroyAgent: true });
-  else app.register(fastifyStatic, { root: bundle.exportDirectory, decorateReply: false });
+  } else {
+    app.register(fastifyStatic, { root: bundle.exportDirectory, decorateReply: false });
+  }
 
   await app.listen({ port, host: '127.0.0.1' });
   return { url: `http://localhost:${app.server.address().port}`, close: () => app.close() };

@@ -1,12 +1,7 @@
-import { omitSnapshot } from './workspaceRepositories.js';
+import { listProjectPhotos, listProjectReports, listRecords, omitSnapshot } from './recordQueries.js';
 
 /** The repositories of verification, evidence exports and report links. */
 export function createEvidenceRepositories(tables) {
-  function listRecords(workspaceId, type, isMatch) {
-    const rows = [...tables.records.values()].filter((row) => row.workspaceId === workspaceId && row.type === type);
-    return rows.map(({ record }) => record).filter(isMatch);
-  }
-
   const evidence = {
     findFirstReceivedFile(sha256) {
       const getReceivedAt = ({ record }) => record.remoteFile?.receivedAt ?? record.pdfReceivedAt;
@@ -16,24 +11,19 @@ export function createEvidenceRepositories(tables) {
         .sort((first, second) => Date.parse(getReceivedAt(first)) - Date.parse(getReceivedAt(second)));
       return row ? { workspaceId: row.workspaceId, type: row.type, id: row.record.id } : null;
     },
-    listPhotosByIds: (workspaceId, photoIds) => listRecords(workspaceId, 'photo', ({ id }) => photoIds.includes(id)),
-    listProjectPhotos: (workspaceId, projectId) =>
-      listRecords(
-        workspaceId,
-        'photo',
-        ({ annotation }) => annotation.projectId === projectId && !annotation.deletedAt,
-      ),
+    listPhotosByIds: (workspaceId, photoIds) =>
+      listRecords(tables, workspaceId, 'photo').filter(({ id }) => photoIds.includes(id)),
+    listProjectPhotos: (workspaceId, projectId) => listProjectPhotos(tables, workspaceId, projectId),
     listProjectReports: (workspaceId, projectId) =>
-      listRecords(workspaceId, 'report', (report) => report.projectId === projectId)
-        .sort((first, second) => first.version - second.version)
-        .map(omitSnapshot),
+      listProjectReports(tables, workspaceId, projectId).map(omitSnapshot),
   };
 
   /** Sets `field` on the matching links where it is null. Returns whether any link matched. */
   function setLinkTime(isMatch, field, timestamp) {
     const entries = [...tables.reportLinks].filter(([, link]) => isMatch(link));
-    for (const [tokenHash, link] of entries)
+    for (const [tokenHash, link] of entries) {
       tables.reportLinks.set(tokenHash, { ...link, [field]: link[field] ?? timestamp });
+    }
     return entries.length > 0;
   }
 

@@ -1,21 +1,20 @@
 import { getReferenceKey } from '@workmark/domain';
 import { deleteRows } from './deleteRows.js';
+import { listProjectPhotos, listProjectReports, listRecords, omitSnapshot } from './recordQueries.js';
 
 /** The repositories of synced records and their files. Each row has a `workspaceId`, which also starts its key. */
 export function createWorkspaceRepositories(tables) {
   const listRows = (isMatch) => [...tables.records.values()].filter(isMatch);
   const findRecord = (workspaceId, type, id) => tables.records.get(`${workspaceId}:${type}:${id}`)?.record ?? null;
 
-  function listRecords(workspaceId, type) {
-    return listRows((row) => row.workspaceId === workspaceId && row.type === type).map(({ record }) => record);
-  }
-
   function listChangedRows(workspaceId, afterRevision) {
     return listRows((row) => row.workspaceId === workspaceId && row.revision > afterRevision);
   }
 
   function findProject(workspaceId, isMatch) {
-    return listRecords(workspaceId, 'project').find((project) => !project.deletedAt && isMatch(project)) ?? null;
+    return (
+      listRecords(tables, workspaceId, 'project').find((project) => !project.deletedAt && isMatch(project)) ?? null
+    );
   }
 
   function findLatestRevision(workspaceId) {
@@ -48,7 +47,7 @@ export function createWorkspaceRepositories(tables) {
   };
 
   const members = {
-    listMembers: (workspaceId) => listRecords(workspaceId, 'member'),
+    listMembers: (workspaceId) => listRecords(tables, workspaceId, 'member'),
     listMemberships: (email) =>
       listRows(({ type, record }) => type === 'member' && record.email === email)
         .map(({ record, workspaceId }) => ({
@@ -66,10 +65,7 @@ export function createWorkspaceRepositories(tables) {
   };
 
   const photos = {
-    hasProjectPhotos: (workspaceId, projectId) =>
-      listRecords(workspaceId, 'photo').some(
-        ({ annotation }) => annotation.projectId === projectId && !annotation.deletedAt,
-      ),
+    hasProjectPhotos: (workspaceId, projectId) => listProjectPhotos(tables, workspaceId, projectId).length > 0,
     attachRemoteFile(workspaceId, photoId, remoteFile) {
       const photo = findRecord(workspaceId, 'photo', photoId);
       if (!photo || photo.remoteFile) return;
@@ -85,10 +81,8 @@ export function createWorkspaceRepositories(tables) {
   };
 
   const reports = {
-    getLatestVersion(workspaceId, projectId) {
-      const projectReports = listRecords(workspaceId, 'report').filter((report) => report.projectId === projectId);
-      return Math.max(0, ...projectReports.map(({ version }) => version));
-    },
+    getLatestVersion: (workspaceId, projectId) =>
+      listProjectReports(tables, workspaceId, projectId).at(-1)?.version ?? 0,
   };
 
   const logos = {
@@ -123,8 +117,4 @@ export function createWorkspaceRepositories(tables) {
 
 function insertIfMissing(table, key, row) {
   if (!table.has(key)) table.set(key, row);
-}
-
-export function omitSnapshot(record) {
-  return Object.fromEntries(Object.entries(record).filter(([field]) => field !== 'snapshot'));
 }

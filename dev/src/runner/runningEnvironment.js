@@ -1,7 +1,7 @@
 // Lets another command find a running `npm run dev`, whose ports may differ from the defaults.
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { findSignInCode } from '../mailbox/startMailbox.js';
+import { findSignInCode } from '@workmark/server/test/support/signInCodes.js';
 import { DATA_DIRECTORY } from '../paths.js';
 
 const ADDRESS_FILE_PATH = path.join(DATA_DIRECTORY, 'addresses.json');
@@ -16,12 +16,15 @@ export function publishAddresses({ apiUrl, previewUrl }) {
 export async function findRunningEnvironment() {
   if (!existsSync(ADDRESS_FILE_PATH)) return null;
   const { apiUrl, previewUrl } = JSON.parse(readFileSync(ADDRESS_FILE_PATH, 'utf8'));
-  const healthResponse = await fetch(`${apiUrl}/health`).catch(() => null);
-  if (!healthResponse?.ok) return null;
+  const mailUrl = `${previewUrl}/__dev/mail`;
+  // Unlike the API, the mailbox answers whichever server fault is switched on.
+  const mailResponse = await fetch(mailUrl).catch(() => null);
+  if (!mailResponse?.ok) return null;
 
   async function getSignInCode(email) {
-    const response = await fetch(`${previewUrl}/__dev/mail`);
-    return findSignInCode(await response.json(), email);
+    const response = await fetch(mailUrl);
+    const newestFirstMessages = await response.json();
+    return findSignInCode(newestFirstMessages.reverse(), email);
   }
 
   return { apiUrl, getSignInCode };

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { ROOT_DIRECTORY } from '../paths.js';
 
-const CACHE_DIRECTORY = fileURLToPath(new URL('../../../.cache', import.meta.url));
+const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache');
 
 /** Returns the path of a generated file in the repository's cache. Several processes may ask for it at once. */
 export async function getCachedFile(relativePath, createBytes) {

@@ -1,6 +1,6 @@
 // Drawn site scenes for the stand-in camera, the demo company and screenshots, rendered to JPEG on first use.
 import path from 'node:path';
-import { hashContent } from '../device/createCrypto.js';
+import { computeSha256 } from '@workmark/server/src/computeSha256.js';
 import { launchChromium } from '../device/launchChromium.js';
 import { getCachedFile } from './getCachedFile.js';
 import { drawBoilerAfter, drawBoilerBefore } from './subjects/boiler.js';
@@ -25,10 +25,10 @@ const SVG_BY_SCENE = {
   'roof-tiles-after': drawRoofTilesAfter(),
 };
 
-export const SCENE_NAMES = Object.freeze(Object.keys(SVG_BY_SCENE));
+const SCENE_NAMES = Object.keys(SVG_BY_SCENE);
 
 // The directory is named after the drawings, so a change to one never shows a stale image.
-const SCENE_DIRECTORY = `scenes/${hashContent(JSON.stringify(SVG_BY_SCENE)).slice(0, 12)}`;
+const SCENE_DIRECTORY = `scenes/${computeSha256(JSON.stringify(SVG_BY_SCENE)).slice(0, 12)}`;
 
 // The prefix orders the scenes, because the camera shows a directory in name order.
 function getFileName(name) {

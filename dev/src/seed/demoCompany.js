@@ -19,7 +19,7 @@ export const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="512" hei
   </g>
 </svg>`;
 
-export const CUSTOMERS = {
+const CUSTOMERS = {
   bennett: {
     name: 'Claire Bennett',
     phone: '07700 900214',

@@ -9,6 +9,9 @@ import { BRANDING, COMPANY_NAME, LOGO_SVG, PROJECTS } from './demoCompany.js';
 import { TEST_LOGINS } from './testLogins.js';
 
 const HOUR_MS = DAY_MS / 24;
+// Fractions, so that capture times do not fall on the hour.
+const FIRST_CAPTURE_HOUR_UTC = 9.125;
+const CAPTURE_INTERVAL_HOURS = 1.8125;
 
 const findRecord = (device, collectionName, predicate) =>
   [...device.getState()[collectionName].values()].find(predicate);
@@ -53,7 +56,8 @@ async function seedProject({ owner, engineer }, project) {
   let previousPhotoId = null;
   for (const [index, photo] of photos.entries()) {
     const beforePhotoId = photo.stage === 'after' ? previousPhotoId : null;
-    previousPhotoId = await runBackdated(engineer, { ageDays, hourUtc: 9.125 + index * 1.8125 }, () =>
+    const hourUtc = FIRST_CAPTURE_HOUR_UTC + index * CAPTURE_INTERVAL_HOURS;
+    previousPhotoId = await runBackdated(engineer, { ageDays, hourUtc }, () =>
       captureScene(engineer, projectId, site, { ...photo, beforePhotoId }),
     );
   }

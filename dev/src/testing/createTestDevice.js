@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createEmail } from '@workmark/server/test/support/testClient.js';
 import { createNodePlatform } from '../device/createNodePlatform.js';
 import { createDeviceDriver } from './createDeviceDriver.js';
 
@@ -14,7 +14,7 @@ export async function createTestDevice(server, platformOptions) {
 }
 
 /** A device signed in as the owner of a new workspace. */
-export async function createOwnerDevice(server, { email = createTestEmail(), workspaceName, ...platformOptions } = {}) {
+export async function createOwnerDevice(server, { email = createEmail(), workspaceName, ...platformOptions } = {}) {
   const device = await createTestDevice(server, platformOptions);
   await device.signIn(email);
   await device.createWorkspace(workspaceName);
@@ -23,13 +23,9 @@ export async function createOwnerDevice(server, { email = createTestEmail(), wor
 
 /** A device signed in as a new member of the workspace of `ownerDevice`. */
 export async function createMemberDevice(server, ownerDevice, options = {}) {
-  const { email = createTestEmail(), role = 'engineer', ...platformOptions } = options;
+  const { email = createEmail(), role = 'engineer', ...platformOptions } = options;
   await ownerDevice.getServices().team.inviteMember({ email, role });
   const device = await createTestDevice(server, platformOptions);
   await device.signIn(email);
   return device;
-}
-
-export function createTestEmail() {
-  return `${randomUUID()}@acme.example`;
 }

@@ -1,6 +1,6 @@
+import { createCaptionDrafts } from '@workmark/app/src/services/photos/createCaptionDrafts.js';
 import { LIMITS } from '@workmark/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createCaptionDrafts } from '../../../app/src/services/photos/createCaptionDrafts.js';
 import { setUpDevices } from '../support/setUpDevices.js';
 
 const OVERLONG_TEXT = 'x'.repeat(LIMITS.captionLength + 1);

@@ -1,5 +1,5 @@
+import { sharePhoto } from '@workmark/app/src/services/photos/sharePhoto.js';
 import { describe, expect, it } from 'vitest';
-import { sharePhoto } from '../../../app/src/services/photos/sharePhoto.js';
 import { setUpDevices } from '../support/setUpDevices.js';
 
 describe('sharePhoto offline, with the original on another device', () => {

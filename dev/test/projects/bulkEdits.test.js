@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildAnnotationEdit, buildDeletion, buildMove } from '@workmark/app/src/services/photos/bulkEdits.js';
+import { buildCapture } from '@workmark/domain/test/factories.js';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { buildCapture } from '../../../domain/test/factories.js';
 import { setUpDevices } from '../support/setUpDevices.js';
 
 const { createOwner, createMember } = setUpDevices();

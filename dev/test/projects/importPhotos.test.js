@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
 import {
   importPhotos,
   pickImportImages,
   takeInterruptedImport,
 } from '@workmark/app/src/services/photos/importPhotos.js';
 import { LIMITS } from '@workmark/domain';
+import { computeSha256 } from '@workmark/server/src/computeSha256.js';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { setUpDevices, waitUntil } from '../support/setUpDevices.js';
@@ -14,7 +14,6 @@ const { createOwner } = setUpDevices();
 const createImage = (size) => sharp({ create: { width: 80, height: 60, channels: 3, background: 'teal', ...size } });
 const jpegBytes = await createImage().jpeg().toBuffer();
 const pngBytes = await createImage().png().toBuffer();
-const getSha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 let device;
 let projectId;
@@ -66,7 +65,7 @@ describe('importPhotos', () => {
   it('hashes the converted file', async () => {
     const { photos } = await importFiles({ 'tenant.png': pngBytes });
 
-    expect(photos[0].capture.sha256).toBe(getSha256(await readOriginal(photos[0])));
+    expect(photos[0].capture.sha256).toBe(computeSha256(await readOriginal(photos[0])));
   });
 
   it('records the upright size of a JPEG with an EXIF orientation', async () => {
@@ -105,7 +104,7 @@ describe('importPhotos', () => {
 
     expect(result).toMatchObject({
       failures: [{ index: 0, fileName: 'invalid.jpg', code }],
-      photos: [{ capture: { sha256: getSha256(jpegBytes) } }],
+      photos: [{ capture: { sha256: computeSha256(jpegBytes) } }],
     });
   });
 

@@ -1,14 +1,13 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-import { runConcurrently } from '@workmark/server/test/support/helpers.js';
+import { randomUUID } from 'node:crypto';
+import { runConcurrently } from '@workmark/server/test/support/concurrency.js';
 import { createEmail } from '@workmark/server/test/support/testClient.js';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createMemoryDatabase } from '../../src/memory/createMemoryDatabase.js';
+import { createRandomHash } from './buildRecords.js';
 import { describeEachDatabase } from './describeEachDatabase.js';
 
 const EARLIER_TIME = '2027-01-08T09:00:00.000Z';
 const LATER_TIME = '2027-01-08T10:00:00.123Z';
-
-const createHexDigest = () => randomBytes(32).toString('hex');
 
 function listMethodNames(database) {
   return Object.entries(database)
@@ -82,7 +81,7 @@ describeEachDatabase((database) => {
     let tokenHash;
 
     beforeEach(async () => {
-      tokenHash = createHexDigest();
+      tokenHash = createRandomHash();
       await database.sessions.insertSession({ tokenHash, userId: user.id, lastUsedAt: EARLIER_TIME });
     });
 
@@ -116,7 +115,7 @@ describeEachDatabase((database) => {
     beforeEach(async () => {
       code = {
         email: user.email,
-        codeHmac: createHexDigest(),
+        codeHmac: createRandomHash(),
         issuedAt: EARLIER_TIME,
         attemptCount: 0,
         sendTimes: [EARLIER_TIME],

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { reportSchema } from '@workmark/domain';
 import {
   buildCustomer,
@@ -20,6 +20,10 @@ export const REMOTE_FILE = {
   purgedAt: null,
 };
 const MARKUP = [{ type: 'text', colour: '#DB4446', points: [[1, 2]], text: 'Leak' }];
+
+export function createRandomHash() {
+  return randomBytes(32).toString('hex');
+}
 
 /** One record of each type, in one workspace. */
 export function buildRecords() {

@@ -1,15 +1,13 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { DEFAULT_TIMESTAMP } from '@workmark/domain/test/factories.js';
 import { expect, it } from 'vitest';
-import { buildRecords, RECORD_TYPES, REMOTE_FILE } from './buildRecords.js';
+import { buildRecords, createRandomHash, RECORD_TYPES, REMOTE_FILE } from './buildRecords.js';
 import { describeEachDatabase } from './describeEachDatabase.js';
 
 const LATER_TIMESTAMP = '2027-02-07T10:00:00.000Z';
 
-const createHash = () => randomBytes(32).toString('hex');
-
 describeEachDatabase((database) => {
-  async function saveRecords({ sha256 = createHash(), remoteFile = REMOTE_FILE, deletedAt = null } = {}) {
+  async function saveRecords({ sha256 = createRandomHash(), remoteFile = REMOTE_FILE, deletedAt = null } = {}) {
     const records = buildRecords();
     const { id, capture, annotation } = records.photo;
     records.photo = { id, capture: { ...capture, sha256 }, annotation: { ...annotation, deletedAt }, remoteFile };
@@ -29,13 +27,13 @@ describeEachDatabase((database) => {
       createdBy: randomUUID(),
       ...times,
     };
-    const tokenHash = createHash();
+    const tokenHash = createRandomHash();
     await database.reportLinks.insertLink(link, tokenHash);
     return { link, tokenHash };
   }
 
   it('finds the first received file with a hash across workspaces', async () => {
-    const sha256 = createHash();
+    const sha256 = createRandomHash();
     await saveRecords({ sha256, remoteFile: null });
     await saveRecords({ sha256, remoteFile: { ...REMOTE_FILE, receivedAt: LATER_TIMESTAMP } });
     const { workspace, photo } = await saveRecords({ sha256 });

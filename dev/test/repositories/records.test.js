@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_TIMESTAMP } from '@workmark/domain/test/factories.js';
-import { runConcurrently } from '@workmark/server/test/support/helpers.js';
+import { runConcurrently } from '@workmark/server/test/support/concurrency.js';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { buildRecords, RECORD_TYPES, REMOTE_FILE } from './buildRecords.js';
 import { describeEachDatabase } from './describeEachDatabase.js';

@@ -2,24 +2,22 @@
 import { ignoreFailure } from '@workmark/app/src/services/errors.js';
 import { createCaptionDrafts } from '@workmark/app/src/services/photos/createCaptionDrafts.js';
 import { importPhotos } from '@workmark/app/src/services/photos/importPhotos.js';
+import { createEmail } from '@workmark/server/test/support/testClient.js';
 import { describe, expect, it } from 'vitest';
-import { createTestEmail } from '../../src/testing/createTestDevice.js';
-import { setUpDevices, waitUntil } from '../support/setUpDevices.js';
+import { takeUnsavedPicture } from '../support/deviceActions.js';
+import { getMemberId, getSessionState, waitUntilSignedOut } from '../support/deviceState.js';
+import { setUpDevices } from '../support/setUpDevices.js';
 import { hashServerOriginals } from '../sync/support/serverState.js';
-import { takeUnsavedPicture } from '../sync/support/setUpSyncTest.js';
 
 const { createOwner, createMember } = setUpDevices();
 
-const getSessionState = (device) => device.getSession().state.getState();
-const waitUntilSignedOut = (device) => waitUntil(() => getSessionState(device).status === 'signedOut');
-
 async function createEngineer() {
-  const email = createTestEmail();
+  const email = createEmail();
   const owner = await createOwner();
   const projectId = await owner.createProject();
   const engineer = await createMember(owner, { email });
   await engineer.syncAll();
-  const removeEngineer = () => owner.getServices().team.removeMember(getSessionState(engineer).memberships[0].id);
+  const removeEngineer = () => owner.getServices().team.removeMember(getMemberId(engineer));
   return { engineer, email, projectId, removeEngineer };
 }
 

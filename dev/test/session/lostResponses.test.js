@@ -1,15 +1,13 @@
 import { ignoreFailure } from '@workmark/app/src/services/errors.js';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { startFaultProxy } from '../../src/faults/startFaultProxy.js';
-import { createTestEmail } from '../../src/testing/createTestDevice.js';
+import { createEmail } from '@workmark/server/test/support/testClient.js';
+import { describe, expect, it } from 'vitest';
 import { setUpDevices } from '../support/setUpDevices.js';
 
-const { getServer, createDevice, createOwner } = setUpDevices();
+const { startProxy, createDevice, createOwner } = setUpDevices();
 
 async function createUserWithoutWorkspace() {
-  const email = createTestEmail();
-  const proxy = await startFaultProxy({ targetUrl: getServer().url });
-  onTestFinished(proxy.close);
+  const email = createEmail();
+  const proxy = await startProxy();
   const device = await createDevice({ apiUrl: proxy.url });
   await device.signIn(email);
 

@@ -1,15 +1,14 @@
 import { getAppServices } from '@workmark/app/src/services/getAppServices.js';
+import { createEmail } from '@workmark/server/test/support/testClient.js';
 import { describe, expect, it } from 'vitest';
-import { createTestEmail } from '../../src/testing/createTestDevice.js';
-import { setUpDevices, waitUntil } from '../support/setUpDevices.js';
+import { getMemberId, getSessionState, readStoredText, waitUntilSignedOut } from '../support/deviceState.js';
+import { setUpDevices } from '../support/setUpDevices.js';
 
 const { createOwner, createMember } = setUpDevices();
 
-const getSessionState = (device) => device.getSession().state.getState();
-
 /** The engineer has uploaded one photo, and takes a second one offline while being removed. */
 async function createRemovedEngineer() {
-  const email = createTestEmail();
+  const email = createEmail();
   const owner = await createOwner();
   const projectId = await owner.createProject({ title: 'Loft lights' });
   const engineer = await createMember(owner, { email });
@@ -18,14 +17,14 @@ async function createRemovedEngineer() {
   engineer.controls.setAirplaneMode(true);
   await engineer.capturePhoto(projectId);
 
-  await owner.getServices().team.removeMember(getSessionState(engineer).memberships[0].id);
+  await owner.getServices().team.removeMember(getMemberId(engineer));
   engineer.controls.setAirplaneMode(false);
-  await waitUntil(() => getSessionState(engineer).status === 'signedOut');
+  await waitUntilSignedOut(engineer);
   return { owner, engineer, email, projectId };
 }
 
 async function createSubcontractor() {
-  const email = createTestEmail();
+  const email = createEmail();
   const device = await createOwner({ email, workspaceName: 'Sole Trader' });
   const contractor = await createOwner();
   const invite = await contractor.getServices().team.inviteMember({ email, role: 'engineer' });
@@ -54,7 +53,7 @@ describe('a role change', () => {
     const owner = await createOwner();
     const engineer = await createMember(owner);
 
-    await owner.getServices().team.changeRole(getSessionState(engineer).memberships[0].id, 'admin');
+    await owner.getServices().team.changeRole(getMemberId(engineer), 'admin');
     await engineer.syncAll();
 
     expect(engineer.getState().actor.role).toBe('admin');
@@ -65,8 +64,7 @@ describe('a removed member', () => {
   it('loses the cached workspace', async () => {
     const { engineer } = await createRemovedEngineer();
 
-    const storedValues = [...engineer.controls.databases.values()].flatMap((values) => [...values.values()]);
-    expect(storedValues.join()).not.toContain('Loft lights');
+    expect(readStoredText(engineer)).not.toContain('Loft lights');
   });
 
   it('can save exactly the photos that had not uploaded', async () => {

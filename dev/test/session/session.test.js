@@ -1,14 +1,13 @@
 import { DAY_MS } from '@workmark/domain';
+import { createEmail } from '@workmark/server/test/support/testClient.js';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createTestEmail } from '../../src/testing/createTestDevice.js';
-import { setUpDevices, waitUntil } from '../support/setUpDevices.js';
+import { getSessionState, readStoredText, waitUntilSignedOut } from '../support/deviceState.js';
+import { setUpDevices } from '../support/setUpDevices.js';
 
 const { getServer, createOwner } = setUpDevices();
 
-const getSessionState = (device) => device.getSession().state.getState();
-
 async function createOfflineOwnerWithPhoto() {
-  const email = createTestEmail();
+  const email = createEmail();
   const device = await createOwner({ email });
   device.controls.setAirplaneMode(true);
   const projectId = await device.createProject();
@@ -19,7 +18,7 @@ async function expireSession(device) {
   getServer().clock.advance(91 * DAY_MS);
   onTestFinished(() => getServer().clock.advance(-91 * DAY_MS));
   device.controls.setAirplaneMode(false);
-  await waitUntil(() => getSessionState(device).status === 'signedOut');
+  await waitUntilSignedOut(device);
 }
 
 describe('launch', () => {
@@ -69,8 +68,7 @@ describe('signOut', () => {
 
     await device.getSession().signOut();
 
-    const storedValues = [...device.controls.databases.values()].flatMap((values) => [...values.values()]);
-    expect(storedValues.join()).not.toContain('Loft lights');
+    expect(readStoredText(device)).not.toContain('Loft lights');
     expect(await paths.listStoredFiles('photo')).toEqual([]);
   });
 
@@ -107,13 +105,13 @@ describe('an expired session', () => {
 
   it('hides the queue from another member who signs in on the same device', async () => {
     const device = await createOwner();
-    const colleagueEmail = createTestEmail();
+    const colleagueEmail = createEmail();
     await device.getServices().team.inviteMember({ email: colleagueEmail, role: 'engineer' });
     await device.getServices().api.request('DELETE', '/auth/session');
     device.controls.setAirplaneMode(true);
     await device.capturePhoto(await device.createProject());
     device.controls.setAirplaneMode(false);
-    await waitUntil(() => getSessionState(device).status === 'signedOut');
+    await waitUntilSignedOut(device);
 
     await device.signIn(colleagueEmail);
 

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { getMemberId } from '../support/deviceState.js';
 import { setUpDevices } from '../support/setUpDevices.js';
 
 const { createOwner, createMember } = setUpDevices();
@@ -103,7 +104,7 @@ describe('the logo', () => {
     await uploads.stop();
     const logoKey = await saveNewLogo(admin);
     await sync.syncNow();
-    await owner.getServices().team.changeRole(admin.getSession().state.getState().memberships[0].id, 'engineer');
+    await owner.getServices().team.changeRole(getMemberId(admin), 'engineer');
     uploads.start();
     await uploads.waitUntilIdle();
 

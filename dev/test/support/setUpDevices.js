@@ -1,10 +1,11 @@
 import { startTestServer } from '@workmark/server/test/support/startTestServer.js';
 import { afterAll, beforeAll, onTestFinished, vi } from 'vitest';
+import { startFaultProxy } from '../../src/faults/startFaultProxy.js';
 import { createMemberDevice, createOwnerDevice, createTestDevice } from '../../src/testing/createTestDevice.js';
 
 const WAIT_TIMEOUT_MS = 20_000;
 
-/** Starts one real server for the test file. The returned functions create devices that close with their test. */
+/** Starts one real server for the test file. Each device and proxy closes with the test that created it. */
 export function setUpDevices(serverOverrides) {
   let server;
   beforeAll(async () => {
@@ -14,16 +15,17 @@ export function setUpDevices(serverOverrides) {
 
   return {
     getServer: () => server,
+    startProxy: () => closeWithTest(startFaultProxy({ targetUrl: server.url })),
     createDevice: (options) => closeWithTest(createTestDevice(server, options)),
     createOwner: (options) => closeWithTest(createOwnerDevice(server, options)),
     createMember: (owner, options) => closeWithTest(createMemberDevice(server, owner, options)),
   };
 }
 
-export async function closeWithTest(devicePromise) {
-  const device = await devicePromise;
-  onTestFinished(device.close);
-  return device;
+export async function closeWithTest(resourcePromise) {
+  const resource = await resourcePromise;
+  onTestFinished(resource.close);
+  return resource;
 }
 
 export function waitUntil(isSatisfied) {

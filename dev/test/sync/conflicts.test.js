@@ -1,8 +1,9 @@
 import { DAY_MS, REJECTION_CODES } from '@workmark/domain';
 import { describe, expect, it } from 'vitest';
+import { capturePhotos } from '../support/deviceActions.js';
 import { commitReport } from './support/commitReport.js';
 import { hashServerOriginals } from './support/serverState.js';
-import { capturePhotos, setUpSyncTest } from './support/setUpSyncTest.js';
+import { setUpSyncTest } from './support/setUpSyncTest.js';
 
 const YEAR_MS = 365 * DAY_MS;
 
@@ -83,6 +84,29 @@ describe('edits to one photo', () => {
     await reconnectInOrder(owner, engineer);
 
     expect(owner.getPhoto(photoId).annotation.caption).toBe('Later');
+  });
+});
+
+describe('edits to one project', () => {
+  it('keeps the title from one member and the notes from another', async () => {
+    const { owner, engineer, projectId } = await createOfflineTeam();
+    await owner.commit('project.update', projectId, { title: 'Loft lights' });
+    await engineer.commit('project.update', projectId, { notes: 'Key at number 12' });
+
+    await reconnectInOrder(engineer, owner);
+
+    expect(engineer.getState().projects.get(projectId)).toMatchObject({ title: 'Loft lights', notes: 'Key at number 12' });
+  });
+
+  it('keeps the later title when the earlier one reaches the server last', async () => {
+    const { owner, engineer, projectId, advanceTime } = await createOfflineTeam();
+    await owner.commit('project.update', projectId, { title: 'Earlier title' });
+    await advanceTime(60_000);
+    await engineer.commit('project.update', projectId, { title: 'Later title' });
+
+    await reconnectInOrder(engineer, owner);
+
+    expect(owner.getState().projects.get(projectId).title).toBe('Later title');
   });
 });
 

@@ -1,13 +1,9 @@
 import { getErrorCode } from '@workmark/app/src/services/errors.js';
 import { describe, expect, it } from 'vitest';
+import { capturePhotos, scheduleKill, takeUnsavedPicture } from '../support/deviceActions.js';
+import { getPendingWork } from '../support/deviceState.js';
 import { hashServerOriginals } from './support/serverState.js';
-import {
-  capturePhotos,
-  getPendingWork,
-  scheduleKill,
-  setUpSyncTest,
-  takeUnsavedPicture,
-} from './support/setUpSyncTest.js';
+import { setUpSyncTest } from './support/setUpSyncTest.js';
 
 const { createScenario, createColleague } = setUpSyncTest();
 

@@ -2,8 +2,9 @@
 import { groupRejectedMutations } from '@workmark/app/src/services/store/selectors.js';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { createMemberDevice, createOwnerDevice } from '../../src/testing/createTestDevice.js';
+import { capturePhotos } from '../support/deviceActions.js';
+import { getPendingWork, getSessionState } from '../support/deviceState.js';
 import { closeWithTest } from '../support/setUpDevices.js';
-import { capturePhotos, getPendingWork } from './support/setUpSyncTest.js';
 import { startRestorableServer } from './support/startRestorableServer.js';
 
 const EMAIL = 'tom@acme.example';
@@ -32,7 +33,7 @@ describe('a lost workspace', () => {
 
     await device.getSession().saveRetainedPhotos(workspaceId);
 
-    expect(device.getSession().state.getState().retainedWork).toMatchObject([{ photoCount: 1 }]);
+    expect(getSessionState(device).retainedWork).toMatchObject([{ photoCount: 1 }]);
     expect(device.controls.savedFiles).toHaveLength(1);
   });
 });

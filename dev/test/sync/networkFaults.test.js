@@ -1,17 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@workmark/domain';
+import { computeSha256 } from '@workmark/server/src/computeSha256.js';
 import { describe, expect, it } from 'vitest';
-import { hashContent } from '../../src/device/createCrypto.js';
 import { NO_FAULTS } from '../../src/faults/startFaultProxy.js';
+import { capturePhotos, takeUnsavedPicture } from '../support/deviceActions.js';
+import { getPendingWork, getUploadTask } from '../support/deviceState.js';
 import { waitUntil } from '../support/setUpDevices.js';
 import { getSortedHashes, hashServerOriginals, pullServerRecords } from './support/serverState.js';
-import {
-  capturePhotos,
-  getPendingWork,
-  getUploadTask,
-  setUpSyncTest,
-  takeUnsavedPicture,
-} from './support/setUpSyncTest.js';
+import { setUpSyncTest } from './support/setUpSyncTest.js';
 
 const { createScenario } = setUpSyncTest();
 
@@ -30,7 +26,7 @@ async function captureLargePhoto(device, projectId) {
   // Decoders ignore the bytes after a JPEG's end marker.
   const bytes = Buffer.concat([await files.readBytes(uri), randomBytes(4 * 1024 * 1024)]);
   await files.writeBytes(uri, bytes);
-  return { id: await saveCapture(), sha256: hashContent(bytes) };
+  return { id: await saveCapture(), sha256: computeSha256(bytes) };
 }
 
 describe('a response that is lost after the server commits', () => {

@@ -1,8 +1,9 @@
-import { computeSha256 } from '@workmark/server/test/support/fixtures.js';
+import { computeSha256 } from '@workmark/server/src/computeSha256.js';
 import { signIn } from '@workmark/server/test/support/testClient.js';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createReport } from '../../src/reports/reportActions.js';
 import { createMemberDevice, createOwnerDevice } from '../../src/testing/createTestDevice.js';
+import { getMemberId } from '../support/deviceState.js';
 import { closeWithTest } from '../support/setUpDevices.js';
 import { startRestorableServer } from './support/startRestorableServer.js';
 
@@ -161,7 +162,7 @@ describe('after the server is restored from a backup', () => {
 
     await owner.getServices().team.inviteMember({ email: ENGINEER_EMAIL, role: 'engineer' });
     await engineer.getSession().refreshAccount();
-    await engineer.getSession().acceptInvite(engineer.getSession().state.getState().memberships[0].id);
+    await engineer.getSession().acceptInvite(getMemberId(engineer));
     await engineer.syncAll();
 
     expect(await downloadHash(`/photos/${photoId}/file`)).toBe(capture.sha256);

@@ -3,9 +3,8 @@
 // concurrent I/O, so a failing seed may need several runs to fail again, and failures are not shrunk.
 import { MUTATION_TYPES } from '@workmark/domain';
 import fc from 'fast-check';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { createManualClock } from '../../src/device/clocks.js';
-import { startFaultProxy } from '../../src/faults/startFaultProxy.js';
 import { setUpDevices } from '../support/setUpDevices.js';
 import { clearFaults } from './simulation/environmentActions.js';
 import {
@@ -24,11 +23,10 @@ const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
 
 const clock = createManualClock();
-const { getServer, createOwner, createMember } = setUpDevices({ clock });
+const { getServer, startProxy, createOwner, createMember } = setUpDevices({ clock });
 
 async function createClient(createDevice) {
-  const proxy = await startFaultProxy({ targetUrl: getServer().url });
-  onTestFinished(proxy.close);
+  const proxy = await startProxy();
   return { proxy, device: await createDevice({ clock, apiUrl: proxy.url }) };
 }
 

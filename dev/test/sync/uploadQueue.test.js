@@ -1,16 +1,11 @@
 import { DAY_MS, LIMITS } from '@workmark/domain';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { capturePhotos, scheduleKill, takeUnsavedPicture } from '../support/deviceActions.js';
+import { getPendingWork, getUploadTask } from '../support/deviceState.js';
 import { waitUntil } from '../support/setUpDevices.js';
 import { commitReport } from './support/commitReport.js';
 import { getSortedHashes, hashServerFile, hashServerOriginals } from './support/serverState.js';
-import {
-  capturePhotos,
-  getPendingWork,
-  getUploadTask,
-  scheduleKill,
-  setUpSyncTest,
-  takeUnsavedPicture,
-} from './support/setUpSyncTest.js';
+import { setUpSyncTest } from './support/setUpSyncTest.js';
 
 const MINUTE_MS = 60_000;
 

@@ -36,7 +36,7 @@ const FIELD_SCHEMAS = {
 
 export const MUTATION_TYPES = Object.freeze(Object.keys(FIELD_SCHEMAS));
 
-export const mutationSchema = z.discriminatedUnion(
+const mutationSchema = z.discriminatedUnion(
   'type',
   MUTATION_TYPES.map((type) =>
     z.object({

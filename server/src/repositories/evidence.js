@@ -1,4 +1,4 @@
-import { RECORD_TABLES } from './recordTables.js';
+import { formatListColumns, RECORD_TABLES } from './recordTables.js';
 
 /** The queries of the verification page and the evidence export. */
 export function createEvidenceRepository(query) {
@@ -34,13 +34,12 @@ export function createEvidenceRepository(query) {
 
     /** In version order, without `snapshot`. */
     async listProjectReports(workspaceId, projectId) {
-      const { columns, fromRow } = RECORD_TABLES.report;
       const rows = await query(
-        `SELECT ${columns.filter((column) => column !== 'snapshot').join(', ')} FROM reports
+        `SELECT ${formatListColumns('report')} FROM reports
          WHERE workspace_id = $1 AND project_id = $2 ORDER BY version`,
         [workspaceId, projectId],
       );
-      return rows.map(fromRow);
+      return rows.map(RECORD_TABLES.report.fromRow);
     },
   };
 }

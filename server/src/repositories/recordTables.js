@@ -108,3 +108,8 @@ export const RECORD_TABLES = {
   photo: { name: 'photos', workspaceColumn: 'workspace_id', ...photoMapper },
   report: { name: 'reports', workspaceColumn: 'workspace_id', ...reportMapper },
 };
+
+/** The column list of a query for many records. It leaves out a report's snapshot, which can take megabytes. */
+export function formatListColumns(type) {
+  return RECORD_TABLES[type].columns.filter((column) => column !== 'snapshot').join(', ');
+}

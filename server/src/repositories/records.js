@@ -1,5 +1,5 @@
 // The operations that all synced record types share. Identifiers in the SQL come from RECORD_TABLES only.
-import { RECORD_TABLES } from './recordTables.js';
+import { formatListColumns, RECORD_TABLES } from './recordTables.js';
 
 // The constant comparison matches the predicate of the revision indexes.
 const AFTER_REVISION_SQL = 'revision > 0 AND revision > $2';
@@ -7,9 +7,9 @@ const AFTER_REVISION_SQL = 'revision > 0 AND revision > $2';
 // One statement reads every table from one snapshot, so a concurrent commit cannot leave a gap in a page.
 const CHANGES_SQL = Object.entries(RECORD_TABLES)
   .map(
-    ([type, { name, workspaceColumn, columns }]) => `
+    ([type, { name, workspaceColumn }]) => `
       SELECT '${type}' AS type, revision, to_json(page) AS row FROM (
-        SELECT revision, ${columns.filter((column) => column !== 'snapshot').join(', ')} FROM ${name}
+        SELECT revision, ${formatListColumns(type)} FROM ${name}
         WHERE ${workspaceColumn} = $1 AND ${AFTER_REVISION_SQL} ORDER BY revision LIMIT $3
       ) page`,
   )

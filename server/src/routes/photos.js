@@ -3,7 +3,7 @@ import { captureSchema, idSchema, LIMITS, RENDITION_EDGE_PX } from '@workmark/do
 import { z } from 'zod';
 import { ApiError, toBodyError } from '../errors.js';
 import { binarySchema, createBinaryResponse, idParamsSchema, storedFileSchema } from './schemas.js';
-import { requireContentLengthWithin, sendBlob, useStaging } from './transfers.js';
+import { requireContentLengthWithin, runWithStaging, sendBlob } from './transfers.js';
 
 const MAX_METADATA_BYTES = 16 * 1024;
 const MAX_PART_COUNT = 4;
@@ -30,7 +30,7 @@ export async function registerPhotoRoutes(app) {
       if (!request.isMultipart()) throw new ApiError('unsupported_media_type', 'the body must be multipart/form-data');
       requireContentLengthWithin(request, MAX_BODY_BYTES);
 
-      return useStaging(blobs, async (stageStream) => {
+      return runWithStaging(blobs, async (stageStream) => {
         const { capture, file } = await readParts(request, stageStream);
         await photos.storePhoto(request.membership, capture, file);
         return { id: capture.id, sha256: file.sha256 };

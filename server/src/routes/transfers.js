@@ -18,7 +18,7 @@ export function requireContentLengthWithin(request, maxBytes) {
 }
 
 /** Runs `callback(stageStream)`, then deletes what `stageStream(stream, maxBytes)` staged and nothing stored. */
-export async function useStaging(blobs, callback) {
+export async function runWithStaging(blobs, callback) {
   const stagedFiles = [];
   try {
     return await callback(async (stream, maxBytes) => {
@@ -34,7 +34,9 @@ export async function useStaging(blobs, callback) {
 /** Runs `callback(receiveFile)`, where `receiveFile()` stages the raw body of `request`. */
 export function receiveRawUpload(request, maxBytes, callback) {
   requireContentLengthWithin(request, maxBytes);
-  return useStaging(request.server.services.blobs, (stageStream) => callback(() => stageStream(request.raw, maxBytes)));
+  return runWithStaging(request.server.services.blobs, (stageStream) =>
+    callback(() => stageStream(request.raw, maxBytes)),
+  );
 }
 
 /** @param {{ type: 'inline' | 'attachment', baseName: string, extension: string }} name `baseName` may be user text. */

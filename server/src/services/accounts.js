@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import { getTimestamp } from '../clock.js';
+import { computeSha256 } from '../computeSha256.js';
 import { ApiError } from '../errors.js';
 import { getWorkspacePrefix } from '../storage/blobKeys.js';
 import { lockAccount, lockActiveMemberships, lockMembership } from './lockAccount.js';
@@ -91,6 +91,6 @@ async function createUser(transaction, email) {
 // A name-based UUID (version 8). Records and a device's unsent work are keyed by user id, so an account that is
 // created again, after its deletion or after a restore from an older backup, must get the same one.
 function deriveUserId(email) {
-  const digest = createHash('sha256').update(`workmark-user:${email}`).digest('hex');
+  const digest = computeSha256(`workmark-user:${email}`);
   return digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*$/, '$1-$2-8$3-8$4-$5');
 }

@@ -1,16 +1,16 @@
 import { canExportEvidence } from '@workmark/domain';
 import { getTimestamp } from '../clock.js';
-import { createNotFoundError, requirePermission } from '../errors.js';
+import { requirePermission } from '../errors.js';
 import { createZipStream } from '../exports/createZipStream.js';
 import { listArchiveEntries } from '../exports/listArchiveEntries.js';
+import { requireRecord } from './requireRecord.js';
 
 export function createEvidenceExportService({ config, database, clock, blobs }) {
   /** Returns the project and a stream of its ZIP archive. */
   async function exportProject(membership, projectId) {
     requirePermission(canExportEvidence(membership), membership, 'export evidence');
     const { workspaceId } = membership;
-    const project = await database.records.findRecord(workspaceId, 'project', projectId);
-    if (!project) throw createNotFoundError('project', projectId);
+    const project = await requireRecord(database, workspaceId, 'project', projectId);
 
     const entries = listArchiveEntries({
       project,

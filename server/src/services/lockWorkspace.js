@@ -1,6 +1,7 @@
 // Writes synced records. Revisions come from the locked workspace row, so they become visible in
 // order and a pull cannot skip one. Timestamps and sequences both skip rows that commit out of order.
 import { ApiError, createNotFoundError } from '../errors.js';
+import { isActiveMember } from './memberStatus.js';
 
 /**
  * Locks the workspace until `transaction` ends.
@@ -59,7 +60,7 @@ export function writeAsMember(database, member, callback) {
   return database.runTransaction(async (transaction) => {
     const writer = await lockWorkspace(transaction, member.workspaceId);
     const actor = await writer.records.getRecord('member', member.id);
-    if (actor.status !== 'active') throw createMemberRemovedError(actor);
+    if (!isActiveMember(actor)) throw createMemberRemovedError(actor);
     return callback({ ...writer, transaction, actor });
   });
 }

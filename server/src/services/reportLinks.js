@@ -3,14 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, getLinkStatus, LIMITS } from '@workmark/domain';
 import { getTimestamp } from '../clock.js';
 import { ApiError, createNotFoundError } from '../errors.js';
+import { requireRecord } from './requireRecord.js';
 import { createToken, hashToken } from './tokens.js';
 
 export function createReportLinkService({ config, database, clock, blobs, logos }) {
-  async function requireReport(workspaceId, reportId) {
-    const report = await database.records.findRecord(workspaceId, 'report', reportId);
-    if (!report) throw createNotFoundError('report', reportId);
-    return report;
-  }
+  const requireReport = (workspaceId, reportId) => requireRecord(database, workspaceId, 'report', reportId);
 
   async function createLink({ workspaceId, userId }, reportId) {
     const report = await requireReport(workspaceId, reportId);

@@ -3,12 +3,12 @@ import { createNotFoundError } from '../errors.js';
 import { getReportKey } from '../storage/blobKeys.js';
 import { requireMatchingHash } from './blobs.js';
 import { writeAsMember } from './lockWorkspace.js';
+import { requireRecord } from './requireRecord.js';
 
 export function createReportService({ database, clock, blobs }) {
   /** `receiveFile()` stages the request body. It is called only once the report is known to exist. */
   async function storePdf(membership, reportId, receiveFile) {
-    const report = await database.records.findRecord(membership.workspaceId, 'report', reportId);
-    if (!report) throw createNotFoundError('report', reportId);
+    const report = await requireRecord(database, membership.workspaceId, 'report', reportId);
 
     const file = await receiveFile();
     requireMatchingHash(file, report.pdfSha256, `report ${reportId}`);

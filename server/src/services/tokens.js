@@ -1,5 +1,6 @@
 // Bearer secrets. Only the hash is stored, so a copy of the database grants no access.
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
+import { computeSha256 } from '../computeSha256.js';
 
 const TOKEN_BYTES = 32;
 
@@ -8,5 +9,5 @@ export function createToken() {
 }
 
 export function hashToken(token) {
-  return createHash('sha256').update(token).digest('hex');
+  return computeSha256(token);
 }

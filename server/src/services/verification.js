@@ -1,4 +1,4 @@
-import { isPhotoPurged } from '@workmark/domain';
+import { isActiveOwner, isPhotoPurged } from '@workmark/domain';
 
 export function createVerificationService({ database }) {
   /** Returns what may be told to anyone who holds the file with `sha256`, or null when no such file has arrived. */
@@ -16,7 +16,7 @@ export function createVerificationService({ database }) {
     const workspace = await database.records.findRecord(workspaceId, 'workspace', workspaceId);
     const members = await database.members.listMembers(workspaceId);
     const [firstOwner] = members
-      .filter(({ role, status }) => role === 'owner' && status === 'active')
+      .filter(isActiveOwner)
       .sort((first, second) => Date.parse(first.invitedAt) - Date.parse(second.invitedAt));
     return { companyName: workspace.name, ownerEmail: firstOwner.email };
   }

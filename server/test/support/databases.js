@@ -27,7 +27,7 @@ export async function runSql(databaseUrl, statement, values) {
 
 export async function createDatabaseIfMissing(databaseUrl) {
   const name = getDatabaseName(databaseUrl);
-  const maintenanceUrl = replaceDatabaseName(databaseUrl, 'postgres');
+  const maintenanceUrl = getMaintenanceUrl(databaseUrl);
   const rows = await runSql(maintenanceUrl, 'SELECT 1 FROM pg_database WHERE datname = $1', [name]);
   if (rows.length === 0) await runSql(maintenanceUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)}`);
 }
@@ -45,7 +45,7 @@ export function copyDatabase(databaseUrl) {
 async function createFromTemplate(templateName) {
   const name = `workmark_test_${randomUUID().replaceAll('-', '')}`;
   const url = replaceDatabaseName(getDevelopmentDatabaseUrl(), name);
-  const maintenanceUrl = replaceDatabaseName(url, 'postgres');
+  const maintenanceUrl = getMaintenanceUrl(url);
   await runSql(maintenanceUrl, `CREATE DATABASE ${name} TEMPLATE ${pg.escapeIdentifier(templateName)}`);
   return { url, drop: () => runSql(maintenanceUrl, `DROP DATABASE ${name} WITH (FORCE)`) };
 }
@@ -66,7 +66,12 @@ export function getDatabaseName(databaseUrl) {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-export function replaceDatabaseName(databaseUrl, name) {
+/** The URL of the same server's `postgres` database, from which the others are created and dropped. */
+export function getMaintenanceUrl(databaseUrl) {
+  return replaceDatabaseName(databaseUrl, 'postgres');
+}
+
+function replaceDatabaseName(databaseUrl, name) {
   const url = new URL(databaseUrl);
   url.pathname = `/${name}`;
   return url.href;

@@ -1,11 +1,8 @@
 // Creates records and files through the API, with a client from testClient.js.
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { buildCapture, buildMutation, buildReportFields } from '@workmark/domain/test/factories.js';
 import sharp from 'sharp';
-
-export function computeSha256(bytes) {
-  return createHash('sha256').update(bytes).digest('hex');
-}
+import { computeSha256 } from '../../src/computeSha256.js';
 
 /** A sharp pipeline of random pixels, so that every encoded image has its own hash. */
 export function createNoiseImage({ width = 32, height = 24 } = {}) {

@@ -2,8 +2,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { findSignInCode } from './signInCodes.js';
 import { startSmtpServer } from './startSmtpServer.js';
-import { findSignInCode, TEST_CONFIG } from './startTestServer.js';
+import { TEST_CONFIG } from './startTestServer.js';
 
 export const MAIN_PATH = fileURLToPath(new URL('../../src/main.js', import.meta.url));
 
@@ -14,7 +15,8 @@ export const MAIN_PATH = fileURLToPath(new URL('../../src/main.js', import.meta.
  * @param {object} variables Further environment variables.
  */
 export async function startServerProcess({ databaseUrl, storageDirectory }, variables = {}) {
-  const smtpServer = await startSmtpServer();
+  const messages = [];
+  const smtpServer = await startSmtpServer((message) => messages.push(message));
   const environment = {
     DATABASE_URL: databaseUrl,
     DATABASE_POOL_SIZE: '4',
@@ -43,8 +45,8 @@ export async function startServerProcess({ databaseUrl, storageDirectory }, vari
     url,
     environment,
     logLines,
-    messages: smtpServer.messages,
-    getSignInCode: (email) => findSignInCode(smtpServer.messages, email),
+    messages,
+    getSignInCode: (email) => findSignInCode(messages, email),
     /** Resolves to the exit code. */
     async stop(signal = 'SIGTERM') {
       child.kill(signal);

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createApp, createDiskBlobStore, createPostgresDatabase } from '../../src/index.js';
 import { createTemporaryDatabase } from './databases.js';
+import { findSignInCode } from './signInCodes.js';
 
 const POOL_SIZE = 4;
 
@@ -53,12 +54,6 @@ export async function startTestServer(overrides = {}) {
     getSignInCode: (email) => findSignInCode(mailer.messages, email),
     close,
   };
-}
-
-/** The latest code among `messages` that was sent to `email`. */
-export function findSignInCode(messages, email) {
-  const codes = messages.filter(({ to }) => to === email).map(({ subject }) => /^\d{6}\b/.exec(subject)?.[0]);
-  return codes.findLast(Boolean);
 }
 
 function createFakeMailer() {

@@ -5,6 +5,11 @@ export function createEmail() {
   return `${randomUUID()}@acme.example`;
 }
 
+/** The part of a response that identifies an error, for `toMatchObject`. */
+export function buildErrorResponse(status, code) {
+  return { status, body: { code } };
+}
+
 /** Each request resolves to `{ status, headers, body }`, where `body` is parsed JSON or else a Buffer. */
 export function createTestClient(server, { token, workspaceId } = {}) {
   const defaultHeaders = {
@@ -40,10 +45,14 @@ export function createTestClient(server, { token, workspaceId } = {}) {
     return requestBody('GET', `/sync?since=${cursor}`);
   }
 
-  async function pullRecords(type) {
+  async function pullAllPages() {
     const pages = [await pullPage()];
     while (pages.at(-1).hasMore) pages.push(await pullPage(pages.at(-1).cursor));
-    const changes = pages.flatMap((page) => page.changes);
+    return pages;
+  }
+
+  async function pullRecords(type) {
+    const changes = (await pullAllPages()).flatMap((page) => page.changes);
     return changes.filter((change) => change.type === type).map(({ record }) => record);
   }
 
@@ -60,6 +69,7 @@ export function createTestClient(server, { token, workspaceId } = {}) {
     requestBody,
     pushMutations,
     pullPage,
+    pullAllPages,
     pullRecords,
     pullRecord,
   };

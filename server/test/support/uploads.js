@@ -37,7 +37,6 @@ export async function startPartialUpload(server, client, photo) {
   await waitForStagedFileCount(server, previousFileCount + 1);
 
   return {
-    response,
     abort: () => request.destroy(),
     finish() {
       request.end(bytes.subarray(splitIndex));

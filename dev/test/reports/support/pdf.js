@@ -27,8 +27,9 @@ export async function rasterisePage(bytes, { pageNumber, scale }) {
 export function findPixels({ data, width }, isMatch) {
   const pixels = [];
   for (let index = 0; index < data.length / 4; index += 1) {
-    if (isMatch(data.subarray(index * 4, index * 4 + 3)))
+    if (isMatch(data.subarray(index * 4, index * 4 + 3))) {
       pixels.push({ x: index % width, y: Math.floor(index / width) });
+    }
   }
   return pixels;
 }

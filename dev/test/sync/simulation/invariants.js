@@ -1,8 +1,8 @@
 // What must hold once every fault is cleared and every device has synced.
 import { summarisePhotos } from '@workmark/app/src/services/store/summaries.js';
 import { expect } from 'vitest';
+import { getPendingWork } from '../../support/deviceState.js';
 import { hashServerFile, hashServerOriginals } from '../support/serverState.js';
-import { getPendingWork } from '../support/setUpSyncTest.js';
 import { CONFLICT_CODES } from './steps.js';
 
 const indexById = (records) => Object.fromEntries([...records].map((record) => [record.id, record]));

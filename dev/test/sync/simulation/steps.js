@@ -1,7 +1,7 @@
 import { getErrorCode } from '@workmark/app/src/services/errors.js';
 import { REJECTION_CODES } from '@workmark/domain';
 import fc from 'fast-check';
-import { scheduleKill } from '../support/setUpSyncTest.js';
+import { scheduleKill } from '../../support/deviceActions.js';
 import { ENVIRONMENT_ACTIONS } from './environmentActions.js';
 import { USER_ACTIONS } from './userActions.js';
 

@@ -3,8 +3,8 @@
 import { randomUUID } from 'node:crypto';
 import { importPhotos } from '@workmark/app/src/services/photos/importPhotos.js';
 import { STAGES } from '@workmark/domain';
+import { takeUnsavedPicture } from '../../support/deviceActions.js';
 import { commitReport } from '../support/commitReport.js';
-import { takeUnsavedPicture } from '../support/setUpSyncTest.js';
 
 const ARROW = {
   type: 'arrow',

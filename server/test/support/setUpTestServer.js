@@ -2,7 +2,7 @@ import { afterAll, afterEach, beforeAll, vi } from 'vitest';
 import { startTestServer } from './startTestServer.js';
 
 /** Runs one test server for the enclosing file or suite. The returned object is filled in before the first test. */
-export function useTestServer(overrides) {
+export function setUpTestServer(overrides) {
   const server = {};
   beforeAll(async () => {
     Object.assign(server, await startTestServer(overrides));

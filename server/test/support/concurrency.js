@@ -1,10 +1,5 @@
 import { vi } from 'vitest';
 
-/** The part of a response that identifies an error, for `toMatchObject`. */
-export function buildErrorResponse(status, code) {
-  return { status, body: { code } };
-}
-
 export function runConcurrently(count, operation) {
   return Promise.all(Array.from({ length: count }, (unused, index) => operation(index)));
 }
