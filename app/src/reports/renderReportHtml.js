@@ -35,7 +35,7 @@ export function renderReportHtml(snapshot, pageHtmls) {
 
 /**
  * @param pages The result of `paginateReport`.
- * @param {{ logo: string|null, photos: Map<string, string> }} images Data URIs of the logo and of the page's photos.
+ * @param {{ logo: object|null, photos: Map<string, object> }} images Data URIs of the logo and of the page's photos.
  */
 export function renderPageHtml({ snapshot, pages, pageIndex, images }) {
   const page = pages[pageIndex];

@@ -1,4 +1,5 @@
-import { TZDate } from '@date-fns/tz';
+import { UTCDate } from '@date-fns/utc';
+import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { t } from '../i18n/i18n.js';
@@ -25,25 +26,17 @@ export function formatRelativeTime(time, nowMs) {
   return t(elapsedDays === 1 ? 'common.yesterdayAt' : 'common.dateAt', values);
 }
 
-function splitUtcOffset(offsetMin) {
-  return {
-    sign: offsetMin < 0 ? '-' : '+',
-    hours: String(Math.floor(Math.abs(offsetMin) / 60)),
-    minutes: String(Math.abs(offsetMin) % 60).padStart(2, '0'),
-  };
-}
-
 /** `UTC+0`, `UTC+5:30` or `UTC−4` */
 export function formatUtcOffset(offsetMin) {
-  const { sign, hours, minutes } = splitUtcOffset(offsetMin);
-  const duration = minutes === '00' ? hours : `${hours}:${minutes}`;
-  return `UTC${sign.replace('-', MINUS_SIGN)}${duration}`;
+  const hours = Math.floor(Math.abs(offsetMin) / 60);
+  const minutes = Math.abs(offsetMin) % 60;
+  const duration = minutes === 0 ? hours : `${hours}:${String(minutes).padStart(2, '0')}`;
+  return `UTC${offsetMin < 0 ? MINUS_SIGN : '+'}${duration}`;
 }
 
-/** A Date that formats at the capture's own UTC offset, whatever this device's time zone is. */
+/** A Date, for formatting only, that reads as the time at the capture's own UTC offset in any device time zone. */
 export function getCaptureDate({ capturedAt, tzOffsetMin }) {
-  const { sign, hours, minutes } = splitUtcOffset(tzOffsetMin);
-  return new TZDate(capturedAt, `${sign}${hours.padStart(2, '0')}:${minutes}`);
+  return addMinutes(new UTCDate(capturedAt), tzOffsetMin);
 }
 
 /** `8 Jan 2027, 10:42:17 UTC+0` */

@@ -99,16 +99,27 @@ describe('generating a report', () => {
     expect(summariseProject(device, projectId)).toEqual({ versions: [], status: 'in_progress' });
     expect(await device.getPlatform().files.exists(writeCalls[0][0])).toBe(false);
   });
+});
 
-  it('fails when the print engine adds a page', async () => {
-    const { device, projectId } = await createProjectWithPhotos();
+describe('an extra page from the print engine', () => {
+  async function createReportWithExtraPage(text) {
+    const { device, projectId } = await createProjectWithPhotos({ photos: [{}] });
     const { printer } = device.getPlatform();
     const { printToFile } = printer;
     vi.spyOn(printer, 'printToFile').mockImplementation((html) =>
-      printToFile(`${html}<p style="break-before: page">.</p>`),
+      printToFile(`${html}<p style="break-before: page; height: 1px">${text}</p>`),
     );
+    return generatePdf(device, projectId);
+  }
 
-    await expect(createReport(device, projectId)).rejects.toMatchObject({ code: 'print_failed' });
+  it('fails the report when it has text', async () => {
+    await expect(createReportWithExtraPage('.')).rejects.toMatchObject({ code: 'print_failed' });
+  });
+
+  it('is dropped when it is blank', async () => {
+    const { pages } = await createReportWithExtraPage('');
+
+    expect(pages.at(-1).text).toContain('Page 3 of 3');
   });
 });
 
@@ -151,15 +162,13 @@ describe('preparing a report', () => {
     const { device, projectId } = await createProjectWithPhotos();
     device.controls.setAirplaneMode(true);
     const photoIds = Array.from({ length: 200 }, () => randomUUID());
-    await device
-      .getServices()
-      .store.commit(
-        photoIds.map((id) => ({
-          type: 'photo.create',
-          recordId: id,
-          fields: { capture: buildCapture({ id, projectId }) },
-        })),
-      );
+    await device.getServices().store.commit(
+      photoIds.map((id) => ({
+        type: 'photo.create',
+        recordId: id,
+        fields: { capture: buildCapture({ id, projectId }) },
+      })),
+    );
 
     await expect(createReport(device, projectId)).rejects.toMatchObject({ code: 'too_many_photos' });
   });

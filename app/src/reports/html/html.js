@@ -11,8 +11,13 @@ class HtmlFragment {
   }
 }
 
+// Unlike `join`, `+` does not copy its operands, and a fragment can hold megabytes of image data.
+function concatenate(strings) {
+  return strings.reduce((result, string) => result + string, '');
+}
+
 function serialiseValue(value) {
-  if (Array.isArray(value)) return value.map(serialiseValue).join('');
+  if (Array.isArray(value)) return concatenate(value.map(serialiseValue));
   if (value instanceof HtmlFragment) return value.source;
   if (value === null || value === undefined || value === false) return '';
   return escapeHtml(value);
@@ -20,12 +25,17 @@ function serialiseValue(value) {
 
 /** Nested fragments are kept, arrays are joined, and null, undefined and false render nothing. */
 export function html(strings, ...values) {
-  return new HtmlFragment(strings.map((string, index) => string + serialiseValue(values[index])).join(''));
+  return new HtmlFragment(concatenate(strings.map((string, index) => string + serialiseValue(values[index]))));
 }
 
 /** Marks `source` as already safe. */
 export function trustHtml(source) {
   return new HtmlFragment(source);
+}
+
+/** Base64 has no character that needs escaping. */
+export function renderDataUri(mimeType, base64) {
+  return trustHtml(`data:${mimeType};base64,${base64}`);
 }
 
 /** Renders a result of `fitText`. */

@@ -1,5 +1,6 @@
 // Prints a snapshot in batches of whole pages and merges the batches into one PDF.
-import { ParseSpeeds, PDFDocument } from 'pdf-lib';
+import { ParseSpeeds, PDFDocument, PDFName } from 'pdf-lib';
+import { renderDataUri } from '../../reports/html/html.js';
 import { paginateReport } from '../../reports/paginateReport.js';
 import { renderPageHtml, renderReportHtml } from '../../reports/renderReportHtml.js';
 import { AppError } from '../errors.js';
@@ -23,11 +24,14 @@ export async function printReport(platform, { snapshot, images, signal, onProgre
   async function appendBatch(pageHtmls) {
     const batchPdf = await printHtml(platform, renderReportHtml(snapshot, pageHtmls));
     throwIfCancelled(signal);
-    if (batchPdf.getPageCount() !== pageHtmls.length) {
-      const message = `page count mismatch: expected ${pageHtmls.length}, printed ${batchPdf.getPageCount()}`;
+    const pageIndices = batchPdf
+      .getPageIndices()
+      .filter((index) => index < pageHtmls.length || !isPageBlank(batchPdf.getPage(index)));
+    if (pageIndices.length !== pageHtmls.length) {
+      const message = `page count mismatch: expected ${pageHtmls.length}, printed ${pageIndices.length}`;
       throw new AppError('print_failed', message);
     }
-    for (const page of await pdf.copyPages(batchPdf, batchPdf.getPageIndices())) pdf.addPage(page);
+    for (const page of await pdf.copyPages(batchPdf, pageIndices)) pdf.addPage(page);
     emitProgress();
   }
 
@@ -70,14 +74,20 @@ async function printHtml({ printer, files }, html) {
   }
 }
 
+// iOS can append a page that has neither text nor images.
+function isPageBlank(page) {
+  const resources = page.node.Resources();
+  return !resources?.has(PDFName.Font) && !resources?.has(PDFName.XObject);
+}
+
 // The print engines cannot load file:// images, so each image is inlined as a data URI.
 async function readPageImages(files, page, { logoUri, urisByPhotoId }) {
   const photos = new Map();
   for (const { id, hasImage } of page.photos) {
-    if (hasImage) photos.set(id, `data:image/jpeg;base64,${await files.readBase64(urisByPhotoId.get(id))}`);
+    if (hasImage) photos.set(id, renderDataUri('image/jpeg', await files.readBase64(urisByPhotoId.get(id))));
   }
   const hasLogo = page.type === 'cover' && logoUri !== null;
-  return { photos, logo: hasLogo ? `data:image/png;base64,${await files.readBase64(logoUri)}` : null };
+  return { photos, logo: hasLogo ? renderDataUri('image/png', await files.readBase64(logoUri)) : null };
 }
 
 function getUtf8ByteCount(text) {
