@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { builtinModules } from 'node:module';
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
@@ -46,6 +47,13 @@ const REACT_IMPORTS = {
   message: 'This directory must run in plain Node.',
 };
 
+const SCREEN_AREA_ZONES = readdirSync(new URL('app/src/screens', import.meta.url)).map((area) => ({
+  target: `app/src/screens/${area}`,
+  from: 'app/src/screens',
+  except: [`./${area}`],
+  message: 'A part that two areas use belongs in components/, hooks/ or services/.',
+}));
+
 function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns }] };
 }
@@ -79,6 +87,8 @@ export default [
             { target: 'app', from: ['server', 'dev', 'e2e', 'bench'] },
             { target: 'server', from: ['app', 'dev', 'e2e', 'bench'] },
             { target: ['app', 'domain', 'server'], from: 'node_modules/@workmark', except: ['./domain'] },
+            ...SCREEN_AREA_ZONES,
+            { target: 'app/src/!(screens|navigation)/**', from: 'app/src/screens' },
             {
               target: ['app/App.js', 'app/src/!(platform)/**'],
               from: 'app/src/platform',

@@ -8,18 +8,18 @@ const SETTINGS_KEY = 'settings';
 export function createSettings(platform) {
   const state = createStore(() => ({ appearance: 'system' }));
 
-  async function load() {
+  async function loadSettings() {
     const database = await openDatabase(platform, 'settings');
     state.setState((await database.read(SETTINGS_KEY)) ?? {});
     return database;
   }
 
   async function update(fields) {
-    const database = await load();
+    const database = await loadSettings();
     await database.write([[SETTINGS_KEY, { ...state.getState(), ...fields }]]);
     state.setState(fields);
   }
 
-  ignoreFailure(load());
+  ignoreFailure(loadSettings());
   return { state, update };
 }

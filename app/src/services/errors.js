@@ -26,6 +26,11 @@ export function isAuthError(error) {
   return ['unauthorized', 'member_removed'].includes(getErrorCode(error));
 }
 
+/** Native decoders report an unreadable image with no stable error code. */
+export function rethrowDecodeError(error) {
+  throw getErrorCode(error) === 'disk_full' ? error : new AppError('invalid_image', error.message, { cause: error });
+}
+
 /** Awaits best-effort work whose failure loses nothing. Resolves to whether it succeeded. */
 export function ignoreFailure(promise) {
   return promise.then(

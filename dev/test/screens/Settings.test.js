@@ -1,6 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { createMemberDevice, createOwnerDevice, renderApp } from './support/renderApp.js';
-import { fillFields, pressButton } from './support/userActions.js';
+import { createMemberDevice, createOwnerDevice, createTestEmail, renderApp } from './support/renderApp.js';
+import { fillFields, findButton, pressButton } from './support/userActions.js';
 
 describe('Settings', () => {
   it('hides Branding and Team from an engineer', async () => {
@@ -10,6 +10,48 @@ describe('Settings', () => {
 
     expect(await screen.findByRole('button', { name: /^Storage/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^(Branding|Team)/ })).not.toBeOnTheScreen();
+  });
+
+  it("saves the user's name", async () => {
+    await renderApp(await createOwnerDevice(), { route: 'Settings' });
+
+    await pressButton(/^Add your name/);
+    await fillFields({ 'Your name': 'Sam Carter' });
+    await pressButton('Save');
+
+    expect(await findButton(/^Sam Carter/)).toBeOnTheScreen();
+  });
+
+  it('renames the company', async () => {
+    await renderApp(await createOwnerDevice(), { route: 'Settings' });
+
+    await pressButton(/^Company name/);
+    await fillFields({ 'Company name': 'Acme & Sons' });
+    await pressButton('Save');
+
+    expect(await findButton('Company name, Acme & Sons')).toBeOnTheScreen();
+  });
+
+  it('opens Workspace Setup after leaving the only company', async () => {
+    await renderApp(await createMemberDevice(await createOwnerDevice()), { route: 'Settings' });
+
+    await pressButton(/^Leave company/);
+    await pressButton('Leave');
+
+    expect(await screen.findByRole('heading', { name: 'Set up your company' })).toBeOnTheScreen();
+  });
+
+  it('declines an invite to a second company', async () => {
+    const device = await createOwnerDevice();
+    const otherOwner = await createOwnerDevice({ workspaceName: 'Northgate Heating' });
+    const { email } = device.getSession().state.getState().user;
+    await otherOwner.getServices().team.inviteMember({ email, role: 'engineer' });
+    await renderApp(device, { route: 'Settings' });
+
+    await pressButton('Decline Northgate Heating');
+    await pressButton('Decline invite');
+
+    await waitFor(() => expect(device.getSession().state.getState().memberships).toMatchObject([{ role: 'owner' }]));
   });
 
   it('applies the dark appearance', async () => {
@@ -73,6 +115,32 @@ describe('Branding', () => {
 });
 
 describe('Team', () => {
+  async function openInviteMenu() {
+    const device = await createOwnerDevice();
+    const email = createTestEmail();
+    await device.getServices().team.inviteMember({ email, role: 'engineer' });
+    await renderApp(device, { route: 'Team' });
+    await pressButton(/Invite ends/);
+    return email;
+  }
+
+  it('resends an invite', async () => {
+    const email = await openInviteMenu();
+
+    await pressButton('Resend invite');
+
+    expect(await screen.findByText(`Invite sent to ${email}`)).toBeOnTheScreen();
+  });
+
+  it('shows a team of one again after its only invite is revoked', async () => {
+    await openInviteMenu();
+
+    await pressButton('Revoke invite');
+    await pressButton('Revoke');
+
+    expect(await screen.findByText('Bring your team in')).toBeOnTheScreen();
+  });
+
   it('offers an admin only the roles that an admin may invite', async () => {
     const device = await createMemberDevice(await createOwnerDevice(), { role: 'admin' });
 
@@ -105,6 +173,16 @@ describe('Uploads', () => {
 
     await screen.findByText('Photos saved');
     expect(device.controls.savedFiles).toMatchObject([{ fileName: '1 Kitchen rewire.jpg' }]);
+  });
+
+  it('shows the error of a failed Sync now when the server is reachable', async () => {
+    const device = await createOwnerDevice();
+    await renderApp(device, { route: 'Uploads' });
+    jest.spyOn(device.getServices().store, 'storePulledPage').mockRejectedValue(new Error('SQLITE_IOERR'));
+
+    await pressButton('Sync now');
+
+    expect(await screen.findByText('That didn’t work. Please try again.')).toBeOnTheScreen();
   });
 
   it('discards a rejected change after confirmation', async () => {

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useReportDetails } from '../../hooks/useReportDetails.js';
+import { t } from '../../i18n/i18n.js';
 import { joinDetails } from '../../utils/format.js';
 import AppText from '../AppText.js';
 import Badge from '../Badge.js';
 import ListRow from '../ListRow.js';
 
-function listBadges({ version, previousVersion, signedBy, pdfRemoteKey }, uploadState, t) {
+function listBadges({ version, previousVersion, signedBy, pdfRemoteKey }, uploadState) {
   const badges = [{ label: t('reports.list.version', { version }) }];
   if (previousVersion) badges.push({ label: t('reports.list.renumbered', { version: previousVersion }), tone: 'info' });
   if (signedBy) badges.push({ label: t('reports.list.signed'), icon: 'checkmark', tone: 'success' });
@@ -21,14 +21,13 @@ function listBadges({ version, previousVersion, signedBy, pdfRemoteKey }, upload
 
 /** `showProject` adds the project's reference, for a list that spans projects. */
 export default function ReportRow({ report, showProject = false }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { origin, contents } = useReportDetails(report);
   const reference = useRecords((state) => state.projects.get(report.projectId)?.reference);
   const uploadState = useRecords((state) => state.uploadTasks.get(report.id)?.uploadState);
 
   const title = joinDetails([showProject && reference, report.title]);
-  const badges = listBadges(report, uploadState, t);
+  const badges = listBadges(report, uploadState);
   return (
     <ListRow
       icon="document-text-outline"

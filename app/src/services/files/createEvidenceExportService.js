@@ -19,7 +19,7 @@ export function createEvidenceExportService({ platform: { files }, api, store, s
   /** Downloads the project's archive to the cache under a readable name. Resolves to `{ uri, byteCount }`. */
   async function downloadExport(projectId, { signal, onProgress }) {
     // The archive must have this device's latest captions.
-    if (!(await sync.syncNow())) throw sync.state.getState().error;
+    await sync.syncOrThrow();
     await store.loadProjectPhotos(projectId);
     const state = store.state.getState();
     const { reference, title } = state.projects.get(projectId);

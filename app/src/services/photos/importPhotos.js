@@ -1,6 +1,6 @@
 // Imports gallery images as photos. A JPEG keeps its bytes; any other format is converted once, before hashing.
 import { LIMITS } from '@workmark/domain';
-import { AppError, getErrorCode } from '../errors.js';
+import { AppError, getErrorCode, rethrowDecodeError } from '../errors.js';
 import { readImageFormat } from '../files/readImageFormat.js';
 
 const CONVERSION_JPEG_QUALITY = 0.9;
@@ -90,9 +90,4 @@ async function requireByteCountWithinLimit(files, uri) {
   if (byteCount > LIMITS.photoBytes) {
     throw new AppError('too_large', `byteCount ${byteCount} of ${uri} exceeds ${LIMITS.photoBytes}`);
   }
-}
-
-// Native decoders report an unreadable file with no stable error code.
-function rethrowDecodeError(error) {
-  throw getErrorCode(error) === 'disk_full' ? error : new AppError('invalid_image', error.message);
 }

@@ -50,19 +50,25 @@ export function createWorkspacePool({ platform, accountStorage, onAuthError }) {
     return entry;
   }
 
-  async function countRetainedWork({ paths, store }) {
+  async function summariseRetainedWork(scopeId, { paths, store }) {
+    const { id: workspaceId, name: workspaceName } = store.state.getState().workspace;
     const { changeCount, rejectedCount } = summarisePendingWork(store.state.getState());
     const originalUris = await listOriginalUris(platform.files, paths);
-    return { photoCount: originalUris.length, changeCount: changeCount + rejectedCount };
+    return {
+      workspaceId,
+      workspaceName,
+      scopeId,
+      photoCount: originalUris.length,
+      changeCount: changeCount + rejectedCount,
+    };
   }
 
   /** Stops the workspace and deletes its local data, except pending work. Resolves to a summary of that work. */
   async function releaseWorkspace(membership) {
     const { scopeId, services } = await takeStoppedEntry(membership);
-    const { id: workspaceId, name: workspaceName } = services.store.state.getState().workspace;
     const { hasPendingWork } = summarisePendingWork(services.store.state.getState());
     await (hasPendingWork ? services.deleteConfirmedData() : services.deleteLocalData());
-    const retainedWork = { workspaceId, workspaceName, scopeId, ...(await countRetainedWork(services)) };
+    const retainedWork = await summariseRetainedWork(scopeId, services);
     await setLocalWorkspace(scopeId, hasPendingWork ? { membership, retainedWork } : null);
     return retainedWork;
   }
@@ -70,8 +76,7 @@ export function createWorkspacePool({ platform, accountStorage, onAuthError }) {
   /** Stops a workspace that the server no longer lists. After a restore this may be its only copy, so all of it stays. */
   async function retainWorkspace(membership) {
     const { scopeId, services } = await takeStoppedEntry(membership);
-    const { id: workspaceId, name: workspaceName } = services.store.state.getState().workspace;
-    const retainedWork = { workspaceId, workspaceName, scopeId, ...(await countRetainedWork(services)) };
+    const retainedWork = await summariseRetainedWork(scopeId, services);
     await setLocalWorkspace(scopeId, { membership, retainedWork });
   }
 

@@ -23,7 +23,7 @@ export async function openConfirmedCache(database, keys, placeholderWorkspace) {
   let photoIndex;
   let records;
 
-  async function load(storedKeys) {
+  async function loadRecords(storedKeys) {
     pullState = (await database.read(PULL_STATE_KEY)) ?? INITIAL_PULL_STATE;
     photoIndex = await loadPhotoIndex(database, storedKeys);
     const draft = createRecordDraft(createEmptyRecords(placeholderWorkspace));
@@ -40,7 +40,7 @@ export async function openConfirmedCache(database, keys, placeholderWorkspace) {
     const prefixes = [RECORD_KEY_PREFIX, SUMMARY_KEY_PREFIX, PHOTO_KEY_PREFIX];
     await database.remove(prefixes.flatMap((prefix) => filterKeys(storedKeys, prefix)));
     await database.write([[PULL_STATE_KEY, clearedState]]);
-    await load([]);
+    await loadRecords([]);
   }
 
   /** Resolves to a Map by id of the photos in `photoIds` that are stored. */
@@ -97,7 +97,7 @@ export async function openConfirmedCache(database, keys, placeholderWorkspace) {
     records = draft.toRecords();
   }
 
-  await load(keys);
+  await loadRecords(keys);
   if (pullState.isClearing) await clear();
 
   return {

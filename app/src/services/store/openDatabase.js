@@ -1,4 +1,5 @@
 // JSON values on top of the platform's key-value storage.
+import { splitIntoChunks } from '../../utils/splitIntoChunks.js';
 import { AppError, ignoreFailure } from '../errors.js';
 
 // Older Android SQLite binds at most 999 variables in a statement.
@@ -13,7 +14,7 @@ export async function openDatabase(platform, name) {
   /** Resolves to the values of `keys`, omitting those that are absent. */
   async function readMany(keys) {
     const values = [];
-    for (const batch of splitIntoBatches(keys)) {
+    for (const batch of splitIntoChunks(keys, MAX_BATCH_KEY_COUNT)) {
       const textByKey = await storage.getMany(batch);
       values.push(...batch.map((key) => JSON.parse(textByKey[key] ?? 'null')));
     }
@@ -26,7 +27,7 @@ export async function openDatabase(platform, name) {
   }
 
   async function remove(keys) {
-    for (const batch of splitIntoBatches(keys)) await storage.removeMany(batch);
+    for (const batch of splitIntoChunks(keys, MAX_BATCH_KEY_COUNT)) await storage.removeMany(batch);
   }
 
   /**
@@ -34,7 +35,7 @@ export async function openDatabase(platform, name) {
    * No storage call both sets and removes, so a deletion is first written as a tombstone, which reads as absent.
    */
   async function write(entries) {
-    for (const batch of splitIntoBatches(entries)) {
+    for (const batch of splitIntoChunks(entries, MAX_BATCH_KEY_COUNT)) {
       await storage.setMany(Object.fromEntries(batch.map(([key, value]) => [key, JSON.stringify(value)])));
     }
     await ignoreFailure(remove(entries.filter(([, value]) => value === null).map(([key]) => key)));
@@ -51,12 +52,4 @@ export async function openDatabase(platform, name) {
 
 export function filterKeys(keys, prefix) {
   return keys.filter((key) => key.startsWith(prefix));
-}
-
-function splitIntoBatches(items) {
-  const batches = [];
-  for (let index = 0; index < items.length; index += MAX_BATCH_KEY_COUNT) {
-    batches.push(items.slice(index, index + MAX_BATCH_KEY_COUNT));
-  }
-  return batches;
 }

@@ -11,7 +11,7 @@ const POLL_INTERVAL_MS = 15_000;
 /** @param {() => void} options.onSynced Called after each sync that finishes. */
 export function createSyncService({ platform, api, store, paths, photoFiles, onSynced }) {
   const { appState, clock, network } = platform;
-  const state = createStore(() => ({ connection: 'online', isSyncing: false, progress: null, error: null }));
+  const state = createStore(() => ({ connection: 'online', progress: null, error: null }));
   let subscriptions = null;
   let cancelTimer = null;
   let isEditSyncScheduled = false;
@@ -27,15 +27,14 @@ export function createSyncService({ platform, api, store, paths, photoFiles, onS
   }
 
   async function runSync() {
-    state.setState({ isSyncing: true });
     try {
       await pushAndPull();
-      state.setState({ connection: 'online', isSyncing: false, progress: null, error: null });
+      state.setState({ connection: 'online', progress: null, error: null });
       onSynced();
       return true;
     } catch (error) {
       const connection = isConnectionError(error) ? 'offline' : 'error';
-      state.setState({ connection, isSyncing: false, progress: null, error });
+      state.setState({ connection, progress: null, error });
       return false;
     } finally {
       currentRun = null;
@@ -54,6 +53,12 @@ export function createSyncService({ platform, api, store, paths, photoFiles, onS
       return syncNow();
     });
     return queuedRun;
+  }
+
+  /** As `syncNow`, but rejects with the error of a sync that did not finish. */
+  async function syncOrThrow() {
+    const hasFinished = await syncNow();
+    if (!hasFinished) throw state.getState().error;
   }
 
   function startTimer(delayMs) {
@@ -93,5 +98,5 @@ export function createSyncService({ platform, api, store, paths, photoFiles, onS
     await (queuedRun ?? currentRun);
   }
 
-  return { state, syncNow, scheduleSync, start, stop };
+  return { state, syncNow, syncOrThrow, scheduleSync, start, stop };
 }

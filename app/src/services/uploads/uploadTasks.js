@@ -2,7 +2,7 @@
 // That a task is uploading is never stored, so an upload that a crash interrupts is pending at the next launch.
 import { getLocalPath } from '../files/workspacePaths.js';
 
-export const MAX_UPLOAD_ATTEMPTS = 10;
+const MAX_UPLOAD_ATTEMPTS = 10;
 
 const MINUTE_MS = 60_000;
 const RETRY_DELAYS_MS = [MINUTE_MS / 2, 2 * MINUTE_MS, 10 * MINUTE_MS];
@@ -29,7 +29,7 @@ export function canRemoveTask({ kind, errorCode }) {
   return errorCode === 'file_missing' || (kind === 'logo' && errorCode === 'forbidden');
 }
 
-export function getRetryDelayMs(attemptCount) {
+function getRetryDelayMs(attemptCount) {
   return RETRY_DELAYS_MS[attemptCount - 1] ?? MAX_RETRY_DELAY_MS;
 }
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '@workmark/domain';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { AppError, getErrorCode, ignoreFailure } from '../errors.js';
+import { AppError, ignoreFailure, rethrowDecodeError } from '../errors.js';
 import { createUploadTask } from '../uploads/uploadTasks.js';
 
 // Tried in order. At the last size even an incompressible 16-bit PNG is within LIMITS.logoBytes.
@@ -36,17 +36,10 @@ export async function openLogoService({ platform: { crypto, files, images }, api
     await selectShownLogo();
   }
 
-  function convertToPng(uri, maxEdgePx) {
-    return images.resize({ uri, maxEdgePx, format: 'png' }).catch((error) => {
-      if (getErrorCode(error) === 'disk_full') throw error;
-      throw new AppError('invalid_image', `${uri} cannot be decoded as an image`, { cause: error });
-    });
-  }
-
   /** Converts any picked image to a PNG in the cache that is within the logo limit. */
   async function prepareLogo(pickedUri) {
     for (const maxEdgePx of LOGO_EDGES_PX) {
-      const logo = await convertToPng(pickedUri, maxEdgePx);
+      const logo = await images.resize({ uri: pickedUri, maxEdgePx, format: 'png' }).catch(rethrowDecodeError);
       if ((await files.getByteCount(logo.uri)) <= LIMITS.logoBytes) return logo;
     }
     throw new AppError('too_large', `${pickedUri} exceeds ${LIMITS.logoBytes} bytes at every size`);

@@ -12,8 +12,8 @@ import { createReportService } from '../reports/createReportService.js';
 import { openWorkspaceStore } from '../store/openWorkspaceStore.js';
 import { createSyncService } from '../sync/createSyncService.js';
 import { createUploadQueue } from '../uploads/createUploadQueue.js';
-import { openLogoService } from './openLogoService.js';
 import { createTeamService } from './createTeamService.js';
+import { openLogoService } from './openLogoService.js';
 
 export async function openWorkspaceServices({ platform, scopeId, membership, token, onAuthError }) {
   const { workspaceId } = membership;

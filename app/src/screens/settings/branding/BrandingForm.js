@@ -44,6 +44,13 @@ export default function BrandingForm({ isOnboarding }) {
     navigation.goBack();
   });
 
+  const getFieldProps = (name) => ({
+    control,
+    name,
+    label: t(`branding.fields.${name}`),
+    placeholder: t('common.optional'),
+  });
+
   return (
     <FormScreen
       title={t('branding.title')}
@@ -63,9 +70,7 @@ export default function BrandingForm({ isOnboarding }) {
       <LogoField draft={logoDraft} />
       <AccentColourField control={control} />
       <FormField
-        control={control}
-        name="address"
-        label={t('branding.address')}
+        {...getFieldProps('address')}
         icon="location-outline"
         autoCapitalize="words"
         autoComplete="street-address"
@@ -73,25 +78,15 @@ export default function BrandingForm({ isOnboarding }) {
         {...getNextFieldProps(form, 'phone')}
       />
       <FormField
-        control={control}
-        name="phone"
-        label={t('branding.phone')}
+        {...getFieldProps('phone')}
         icon="call-outline"
         inputMode="tel"
         autoComplete="tel"
         {...getNextFieldProps(form, 'email')}
       />
+      <FormField {...getFieldProps('email')} {...EMAIL_INPUT_PROPS} {...getNextFieldProps(form, 'website')} />
       <FormField
-        control={control}
-        name="email"
-        label={t('branding.email')}
-        {...EMAIL_INPUT_PROPS}
-        {...getNextFieldProps(form, 'website')}
-      />
-      <FormField
-        control={control}
-        name="website"
-        label={t('branding.website')}
+        {...getFieldProps('website')}
         icon="globe-outline"
         inputMode="url"
         autoComplete="url"
@@ -100,18 +95,14 @@ export default function BrandingForm({ isOnboarding }) {
         {...getNextFieldProps(form, 'regNumber')}
       />
       <FormField
-        control={control}
-        name="regNumber"
-        label={t('branding.regNumber')}
+        {...getFieldProps('regNumber')}
         icon="ribbon-outline"
         autoCapitalize="characters"
         autoCorrect={false}
         {...getNextFieldProps(form, 'footer')}
       />
       <FormField
-        control={control}
-        name="footer"
-        label={t('branding.footer')}
+        {...getFieldProps('footer')}
         hint={t('branding.footerHint')}
         characterLimit={LIMITS.footerLength}
         multiline

@@ -7,7 +7,6 @@ import { usePlatform } from '../../../hooks/usePlatform.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
-import { getErrorCodeMessage } from '../../../i18n/getErrorMessage.js';
 import { formatRelativeTime } from '../../../utils/format.js';
 
 export default function SyncFooter() {
@@ -19,10 +18,8 @@ export default function SyncFooter() {
   const lastSyncedAt = useRecords((state) => state.lastSyncedAt);
 
   async function syncNow() {
-    const hasFinished = await sync.syncNow();
-    showToast(
-      hasFinished ? { message: t('uploads.synced') } : { message: getErrorCodeMessage('network'), isError: true },
-    );
+    await sync.syncOrThrow();
+    showToast({ message: t('uploads.synced') });
   }
 
   return (
