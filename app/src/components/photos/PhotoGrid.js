@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LAYOUT } from '../../constants/theme.js';
+import VirtualList from '../VirtualList.js';
 import { buildGridItems } from './buildGridItems.js';
 import PhotoTile from './PhotoTile.js';
 import StageHeading from './StageHeading.js';
@@ -93,14 +93,13 @@ export default function PhotoGrid({
 
   return (
     <View className="flex-1" onLayout={handleLayout}>
-      <FlashList
+      <VirtualList
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: bottomOffset + LAYOUT.gutter }}
       />
     </View>

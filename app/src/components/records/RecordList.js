@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { RefreshControl } from 'react-native';
 import { LAYOUT } from '../../constants/theme.js';
@@ -6,6 +5,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useBottomOffsets } from '../../hooks/useBottomOffsets.js';
 import { useTheme } from '../../hooks/useTheme.js';
 import { useWorkspaceServices } from '../../hooks/useWorkspaceServices.js';
+import VirtualList from '../VirtualList.js';
 
 /** The virtualised list of a top-level screen. Pulling it down syncs. It scrolls to the top when `filterKey` changes. */
 export default function RecordList({ filterKey, ...listProps }) {
@@ -19,21 +19,18 @@ export default function RecordList({ filterKey, ...listProps }) {
     listRef.current.scrollToTop({ animated: false });
   }, [filterKey]);
 
-  async function refreshRecords() {
-    const hasFinished = await sync.syncNow();
-    if (!hasFinished) throw sync.state.getState().error;
-  }
-
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       refreshControl={
-        <RefreshControl refreshing={isRunning} onRefresh={() => runAction(refreshRecords)} tintColor={colours.muted} />
+        <RefreshControl
+          refreshing={isRunning}
+          onRefresh={() => runAction(sync.syncOrThrow)}
+          tintColor={colours.muted}
+        />
       }
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // Anchoring would leave a newly created first row above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: LAYOUT.gutter, paddingBottom: aboveFloatingButton }}
       {...listProps}
     />

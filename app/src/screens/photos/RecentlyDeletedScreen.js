@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { canDeletePhoto, LIMITS } from '@workmark/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +9,8 @@ import ListRow from '../../components/ListRow.js';
 import PhotoThumbnail from '../../components/photos/PhotoThumbnail.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
+import Skeleton from '../../components/Skeleton.js';
+import VirtualList from '../../components/VirtualList.js';
 import { LAYOUT } from '../../constants/theme.js';
 import { useActor } from '../../hooks/useActor.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
@@ -24,6 +25,15 @@ import { listRestorablePhotos } from './listRestorablePhotos.js';
 import PhotoFallback from './PhotoFallback.js';
 
 const URGENT_DAY_COUNT = 3;
+
+const LIST_SKELETON = (
+  <>
+    <Skeleton className="my-2 h-4 w-3/4 rounded-full" />
+    <Skeleton className="h-24 rounded-card" />
+    <Skeleton className="h-24 rounded-card" />
+    <Skeleton className="h-24 rounded-card" />
+  </>
+);
 
 function DeletedPhotoRow({ photo, remainingDayCount }) {
   const { t } = useTranslation();
@@ -44,8 +54,15 @@ function DeletedPhotoRow({ photo, remainingDayCount }) {
       left={<PhotoThumbnail photo={photo} edge={72} />}
       title={title}
       subtitle={canRestore ? authorName : t('photos.deleted.askToRestore', { name: authorName })}
-      right={
-        canRestore && (
+      className="mb-2"
+    >
+      <View className="-mb-2.5 -mt-1.5 min-h-11 flex-row flex-wrap items-center justify-between">
+        <Badge
+          icon="time-outline"
+          tone={remainingDayCount <= URGENT_DAY_COUNT ? 'danger' : 'neutral'}
+          label={t('photos.deleted.daysLeft', { count: remainingDayCount })}
+        />
+        {canRestore && (
           <Button
             variant="link"
             label={t('photos.deleted.restore')}
@@ -53,16 +70,8 @@ function DeletedPhotoRow({ photo, remainingDayCount }) {
             onPress={() => runAction(restorePhoto)}
             className="px-1"
           />
-        )
-      }
-      className="mb-2"
-    >
-      <Badge
-        icon="time-outline"
-        tone={remainingDayCount <= URGENT_DAY_COUNT ? 'danger' : 'neutral'}
-        label={t('photos.deleted.daysLeft', { count: remainingDayCount })}
-        className="mt-1 self-start"
-      />
+        )}
+      </View>
     </ListRow>
   );
 }
@@ -74,7 +83,11 @@ export default function RecentlyDeletedScreen({ navigation, route }) {
   const { aboveHomeBar } = useBottomOffsets();
   const projectTitle = useRecords((state) => state.projects.get(projectId)?.title);
   const { status, deletedPhotos, reload } = useProjectPhotos(projectId);
-  if (status !== 'ready') return <PhotoFallback title={t('photos.deleted.title')} status={status} onRetry={reload} />;
+  if (status !== 'ready') {
+    return (
+      <PhotoFallback title={t('photos.deleted.title')} status={status} skeleton={LIST_SKELETON} onRetry={reload} />
+    );
+  }
 
   const entries = listRestorablePhotos(deletedPhotos, store.getCorrectedTimeMs());
   const explanation = t('photos.deleted.explanation', { dayCount: LIMITS.deletedPhotoRetentionDays });
@@ -90,7 +103,7 @@ export default function RecentlyDeletedScreen({ navigation, route }) {
         />
       ) : (
         <View className="w-full max-w-form flex-1 self-center">
-          <FlashList
+          <VirtualList
             data={entries}
             keyExtractor={({ photo }) => photo.id}
             renderItem={({ item }) => <DeletedPhotoRow {...item} />}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import ListRow from '../../../components/ListRow.js';
 import ProjectRow from '../../../components/projects/ProjectRow.js';
 import ReportRow from '../../../components/reports/ReportRow.js';
 import SectionLabel from '../../../components/SectionLabel.js';
+import VirtualList from '../../../components/VirtualList.js';
 import { LAYOUT } from '../../../constants/theme.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { formatAddress } from '../../../utils/format.js';
@@ -74,13 +74,12 @@ export default function CustomerHistory({ customerId, header }) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={CONTENT_STYLE}
     />
   );

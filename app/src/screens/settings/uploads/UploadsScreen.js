@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import ListRow from '../../../components/ListRow.js';
 import Screen from '../../../components/Screen.js';
 import ScreenHeader from '../../../components/ScreenHeader.js';
 import SectionLabel from '../../../components/SectionLabel.js';
+import VirtualList from '../../../components/VirtualList.js';
 import { LAYOUT } from '../../../constants/theme.js';
 import { useBottomOffsets } from '../../../hooks/useBottomOffsets.js';
 import { useRecords } from '../../../hooks/useRecords.js';
@@ -23,9 +23,6 @@ import SyncFooter from './SyncFooter.js';
 import { buildUploadRows } from './uploadRows.js';
 import UploadsMenu from './UploadsMenu.js';
 import UploadTaskRow from './UploadTaskRow.js';
-
-// Rows move to a higher section as they start or fail, and must not be scrolled out of sight when they do.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 function CountRow({ icon, title, subtitle }) {
   return (
@@ -78,12 +75,11 @@ export default function UploadsScreen() {
     <Screen>
       <ScreenHeader title={t('uploads.title')} right={<UploadsMenu rows={rows} />} />
       <View className="w-full max-w-form flex-1 self-center">
-        <FlashList
+        <VirtualList
           data={rows}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}
           renderItem={({ item }) => <View className="px-gutter pb-2">{renderRow(item)}</View>}
-          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           contentContainerStyle={{ paddingBottom: aboveHomeBar }}
           ListHeaderComponent={ConnectionBanner}
           ListHeaderComponentStyle={{ paddingHorizontal: LAYOUT.gutter, paddingBottom: 8 }}
