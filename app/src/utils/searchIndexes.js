@@ -28,6 +28,17 @@ export function buildProjectIndex({ projects, customers, sites }) {
   });
 }
 
+/** Returns the entries of `projectIndex` by their latest photo, or their creation if that is later; most recent first. */
+export function sortByRecentWork(projectIndex, summaries) {
+  const datedEntries = projectIndex.map((entry) => {
+    const { id, createdAt } = entry.project;
+    const capturedAt = summaries.get(id)?.cover?.capturedAt ?? createdAt;
+    return { entry, workedAt: capturedAt > createdAt ? capturedAt : createdAt };
+  });
+  datedEntries.sort((item, otherItem) => compareText(otherItem.workedAt, item.workedAt));
+  return datedEntries.map(({ entry }) => entry);
+}
+
 /** Returns the entries of `projectIndex` that match `query`, as one array per project status. */
 export function searchProjectsByStatus(projectIndex, query) {
   const matchesByStatus = Object.fromEntries(PROJECT_STATUSES.map((status) => [status, []]));

@@ -1,7 +1,12 @@
 import { buildCustomer, buildProject, buildSite, DEFAULT_TIMESTAMP } from '@workmark/domain/test/factories.js';
 import { describe, expect, it } from 'vitest';
 import { searchEntries } from '../../src/utils/search.js';
-import { buildCustomerIndex, buildProjectIndex, searchProjectsByStatus } from '../../src/utils/searchIndexes.js';
+import {
+  buildCustomerIndex,
+  buildProjectIndex,
+  searchProjectsByStatus,
+  sortByRecentWork,
+} from '../../src/utils/searchIndexes.js';
 import { buildRecords } from '../support/buildRecords.js';
 
 describe('project search', () => {
@@ -76,6 +81,24 @@ describe('buildProjectIndex', () => {
     const project = buildProject();
 
     expect(buildProjectIndex(buildRecords({ projects: [project] }))).toMatchObject([{ project, customer: undefined }]);
+  });
+});
+
+describe('sortByRecentWork', () => {
+  const olderProject = buildProject({ createdAt: '2027-01-01T10:00:00.000Z' });
+  const newerProject = buildProject({ createdAt: '2027-01-02T10:00:00.000Z' });
+  const index = buildProjectIndex(buildRecords({ projects: [olderProject, newerProject] }));
+
+  it('puts an older project first when it has the latest photo', () => {
+    const summaries = new Map([[olderProject.id, { cover: { capturedAt: '2027-01-03T10:00:00.000Z' } }]]);
+
+    expect(sortByRecentWork(index, summaries).map((entry) => entry.project)).toEqual([olderProject, newerProject]);
+  });
+
+  it('keeps a newer project first when an old photo is moved into it', () => {
+    const summaries = new Map([[newerProject.id, { cover: { capturedAt: '2026-12-01T10:00:00.000Z' } }]]);
+
+    expect(sortByRecentWork(index, summaries).map((entry) => entry.project)).toEqual([newerProject, olderProject]);
   });
 });
 

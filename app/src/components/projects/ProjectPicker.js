@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCloseSheet } from '../../hooks/useCloseSheet.js';
-import { useSearchIndex } from '../../hooks/useSearchIndex.js';
+import { useProjectIndex } from '../../hooks/useProjectIndex.js';
 import { searchEntries } from '../../utils/search.js';
-import { buildProjectIndex } from '../../utils/searchIndexes.js';
 import EmptyState from '../EmptyState.js';
 import SearchField from '../SearchField.js';
+import VirtualList from '../VirtualList.js';
 import ProjectRow from './ProjectRow.js';
 
 /** A searchable list of projects for a Sheet. It closes the sheet, then calls `onSelect(project)`. */
@@ -15,7 +14,7 @@ export default function ProjectPicker({ excludedProjectId, onSelect }) {
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const [query, setQuery] = useState('');
-  const entries = useSearchIndex(buildProjectIndex).filter(({ project }) => project.id !== excludedProjectId);
+  const entries = useProjectIndex().filter(({ project }) => project.id !== excludedProjectId);
 
   if (entries.length === 0) {
     return (
@@ -34,7 +33,7 @@ export default function ProjectPicker({ excludedProjectId, onSelect }) {
         accessibilityLabel={t('projects.searchLabel')}
         placeholder={t('projects.searchPlaceholder')}
       />
-      <FlashList
+      <VirtualList
         data={searchEntries(entries, query)}
         keyExtractor={({ project }) => project.id}
         renderItem={({ item: { project, customer } }) => (
@@ -49,7 +48,6 @@ export default function ProjectPicker({ excludedProjectId, onSelect }) {
           />
         }
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </View>
   );

@@ -9,10 +9,9 @@ import Screen from '../../components/Screen.js';
 import SplitView from '../../components/SplitView.js';
 import SyncChip from '../../components/SyncChip.js';
 import { useLayout } from '../../hooks/useLayout.js';
+import { useProjectIndex } from '../../hooks/useProjectIndex.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { useSearchIndex } from '../../hooks/useSearchIndex.js';
 import { useSplitSelection } from '../../hooks/useSplitSelection.js';
-import { buildProjectIndex } from '../../utils/searchIndexes.js';
 import ProjectDetail from './detail/ProjectDetail.js';
 import InterruptedImport from './import/InterruptedImport.js';
 import ProjectList from './list/ProjectList.js';
@@ -22,7 +21,7 @@ export default function ProjectsScreen({ navigation }) {
   const { isTablet } = useLayout();
   const workspaceName = useRecords((state) => state.workspace.name);
   const hasCompletedFirstSync = useRecords((state) => state.hasCompletedFirstSync);
-  const projectIndex = useSearchIndex(buildProjectIndex);
+  const projectIndex = useProjectIndex();
   const firstEntry = projectIndex.find(({ project }) => project.status === 'in_progress');
   const { selectedId, selectRecord } = useSplitSelection(hasCompletedFirstSync ? firstEntry?.project.id : null);
 
