@@ -3,6 +3,7 @@ import { buildCustomer, buildProject, buildSite, DEFAULT_TIMESTAMP } from '@work
 import { describe, expect, it } from 'vitest';
 import {
   buildProjectMutations,
+  getDefaultSiteId,
   getProjectFormValues,
   listCustomerSuggestions,
   projectFormSchema,
@@ -56,6 +57,24 @@ describe('projectFormSchema', () => {
     const input = buildInput({ customerId: customer.id, siteId: site.id, address: { line1: '2 Gro' } });
 
     expect(projectFormSchema.parse(input)).toMatchObject({ siteId: site.id, address: null });
+  });
+});
+
+describe('getDefaultSiteId', () => {
+  it("selects the customer's only site", () => {
+    expect(getDefaultSiteId(state.sites, customer.id, buildInput().address)).toBe(site.id);
+  });
+
+  it('selects neither of two sites', () => {
+    const { sites } = buildRecords({ sites: [site, buildSite({ customerId: customer.id })] });
+
+    expect(getDefaultSiteId(sites, customer.id, buildInput().address)).toBeNull();
+  });
+
+  it('selects no site in place of a typed address', () => {
+    const { address } = buildInput({ address: { line1: '2 Grove Road' } });
+
+    expect(getDefaultSiteId(state.sites, customer.id, address)).toBeNull();
   });
 });
 

@@ -13,7 +13,7 @@ import { useSearchIndex } from '../../../hooks/useSearchIndex.js';
 import { joinDetails } from '../../../utils/format.js';
 import { getNextFieldProps } from '../../../utils/getNextFieldProps.js';
 import { buildCustomerIndex } from '../../../utils/searchIndexes.js';
-import { findCustomerByName, listCustomerSuggestions } from './projectForm.js';
+import { findCustomerByName, getDefaultSiteId, listCustomerSuggestions } from './projectForm.js';
 
 function CustomerSuggestion({ customer, projectCount, onPress }) {
   const { t } = useTranslation();
@@ -42,13 +42,14 @@ export default function CustomerField({ form }) {
   const { t } = useTranslation();
   const [customerId, customerName] = useWatch({ control: form.control, name: ['customerId', 'customerName'] });
   const customers = useRecords((state) => state.customers);
+  const sites = useRecords((state) => state.sites);
   const customerIndex = useSearchIndex(buildCustomerIndex);
   const selectedCustomer = customers.get(customerId);
 
   function selectCustomer(customer) {
     form.setValue('customerId', customer?.id ?? null, { shouldDirty: true });
     form.setValue('customerName', customer?.name ?? '', { shouldDirty: true });
-    form.setValue('siteId', null, { shouldDirty: true });
+    form.setValue('siteId', getDefaultSiteId(sites, customer?.id, form.getValues('address')), { shouldDirty: true });
     form.clearErrors('customerName');
   }
 

@@ -12,8 +12,11 @@ const MAX_SUGGESTION_COUNT = 3;
 
 // The address fields describe a new site. They are optional as a whole, and unused once a known site is selected.
 function clearUnusedAddress(values) {
-  const isBlank = ADDRESS_FIELDS.every((field) => values.address[field].trim() === '');
-  return values.siteId || isBlank ? { ...values, address: null } : values;
+  return values.siteId || isAddressBlank(values.address) ? { ...values, address: null } : values;
+}
+
+function isAddressBlank(address) {
+  return ADDRESS_FIELDS.every((field) => address[field].trim() === '');
 }
 
 export const projectFormSchema = z.preprocess(
@@ -29,16 +32,23 @@ export const projectFormSchema = z.preprocess(
 /** `project` is the project to edit. Without it, `customerId` preselects the customer of a new project. */
 export function getProjectFormValues(state, { project, customerId }) {
   const customer = state.customers.get(project?.customerId ?? customerId);
+  const address = getAddressValues();
   return {
     title: project?.title ?? '',
     customerId: customer?.id ?? null,
     customerName: customer?.name ?? '',
-    siteId: project?.siteId ?? null,
-    address: getAddressValues(),
+    siteId: project ? project.siteId : getDefaultSiteId(state.sites, customerId, address),
+    address,
     reference: project?.reference ?? getNextReference(state),
     jobDetails: project?.jobDetails ?? '',
     notes: project?.notes ?? '',
   };
+}
+
+/** Returns the id of the customer's only site, or null when there is a choice or `address` has been typed in. */
+export function getDefaultSiteId(sites, customerId, address) {
+  const customerSites = listCustomerRecords(sites, customerId);
+  return customerSites.length === 1 && isAddressBlank(address) ? customerSites[0].id : null;
 }
 
 /**
