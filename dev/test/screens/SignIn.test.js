@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createOwnerDevice, createTestDevice, createTestEmail, getSignInCode, renderApp } from './support/renderApp.js';
 import { fillFields, pressButton } from './support/userActions.js';
 
@@ -90,5 +90,37 @@ describe('launch', () => {
     await pressButton('Try again');
 
     expect(await screen.findByRole('heading', { name: 'Projects' })).toBeOnTheScreen();
+  });
+});
+
+describe('the welcome sheet', () => {
+  async function renderWelcomeSheet() {
+    const email = createTestEmail();
+    const owner = await createOwnerDevice();
+    await owner.getServices().team.inviteMember({ email, role: 'engineer' });
+    const device = await createTestDevice();
+    await device.signIn(email);
+    await renderApp(device);
+    return device;
+  }
+
+  it("saves the new member's name", async () => {
+    const device = await renderWelcomeSheet();
+
+    await fillFields({ 'Your name (optional)': 'Tom Okafor' });
+    await pressButton('Get started');
+
+    await waitFor(() => expect(device.getSession().state.getState().user.name).toBe('Tom Okafor'));
+  });
+
+  it('keeps the typed name when the server is unreachable', async () => {
+    const device = await renderWelcomeSheet();
+    await fillFields({ 'Your name (optional)': 'Tom Okafor' });
+    device.controls.setAirplaneMode(true);
+
+    await pressButton('Get started');
+
+    expect(await screen.findByText("Can't reach the server, try again")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your name (optional)')).toHaveDisplayValue('Tom Okafor');
   });
 });
