@@ -17,10 +17,16 @@ describe('filterSelectedPhotos', () => {
 
 describe('getReportFileName', () => {
   it('joins the reference, the title and the local date', () => {
-    const report = { generatedAt: new Date(2027, 0, 8, 23, 30).toISOString() };
+    const report = { version: 1, generatedAt: new Date(2027, 0, 8, 23, 30).toISOString() };
 
     expect(getReportFileName(report, buildProject({ reference: 'P-0042' }))).toBe(
       'P-0042 Kitchen rewire 2027-01-08.pdf',
     );
+  });
+
+  it('adds the version after the first', () => {
+    const report = { version: 2, generatedAt: new Date(2027, 0, 8).toISOString() };
+
+    expect(getReportFileName(report, buildProject())).toMatch(/2027-01-08 v2\.pdf$/);
   });
 });

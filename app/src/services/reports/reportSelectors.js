@@ -46,7 +46,8 @@ export function getReportRecords(state, projectId) {
   };
 }
 
-/** For example "P-0042 Kitchen rewire 2027-01-08.pdf". */
+/** For example "P-0042 Kitchen rewire 2027-01-08.pdf". Later versions add " v2", so that two of one day differ. */
 export function getReportFileName(report, project) {
-  return `${project.reference} ${project.title} ${format(report.generatedAt, 'yyyy-MM-dd')}.pdf`;
+  const versionSuffix = report.version > 1 ? ` v${report.version}` : '';
+  return `${project.reference} ${project.title} ${format(report.generatedAt, 'yyyy-MM-dd')}${versionSuffix}.pdf`;
 }
