@@ -7,7 +7,7 @@ import { startFaultProxy } from '../faults/startFaultProxy.js';
 import { startGateway } from '../gateway/startGateway.js';
 import { startMailbox } from '../mailbox/startMailbox.js';
 import { APP_DIRECTORY, DATA_DIRECTORY, PREVIEW_DIRECTORY } from '../paths.js';
-import { choosePort, findLanAddress } from '../runner/addresses.js';
+import { chooseApiPort, choosePort, findLanAddress } from '../runner/addresses.js';
 import { checkPrerequisites } from '../runner/checkPrerequisites.js';
 import { buildPreviewBundle, startMetro } from '../runner/expoCli.js';
 import { loadEnvFile } from '../runner/loadEnvFile.js';
@@ -40,7 +40,7 @@ function startLabelledMetro(label, options) {
 async function startEnvironment({ databaseUrl }) {
   await checkPrerequisites({ databaseUrl, cameraDirectory: process.env.DEV_CAMERA_DIRECTORY });
   const lanAddress = process.env.DEV_LAN_ADDRESS || findLanAddress(networkInterfaces());
-  const apiPort = await choosePort('PORT', 3000);
+  const apiPort = await chooseApiPort();
   const phoneApiUrl = `http://${lanAddress}:${apiPort}`;
 
   const mailbox = await startMailbox({ onMessage: printMessage });
@@ -71,7 +71,7 @@ async function startEnvironment({ databaseUrl }) {
     environment: { EXPO_PUBLIC_API_URL: phoneApiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress },
   });
 
-  publishAddresses({ apiUrl: api.url, previewUrl: gateway.url });
+  publishAddresses({ apiUrl: faultProxy.url, previewUrl: gateway.url });
   console.log(`
 Workmark is running ${databaseUrl ? 'on PostgreSQL' : 'in memory'}. Ctrl-C stops it.
 

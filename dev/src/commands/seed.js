@@ -1,6 +1,7 @@
 // npm run dev:seed: adds the demo company to the running dev server, or else to the development database.
 import { getDevelopmentDatabaseUrl } from '@workmark/server/test/support/databases.js';
 import { startMailbox } from '../mailbox/startMailbox.js';
+import { chooseApiPort } from '../runner/addresses.js';
 import { checkPrerequisites } from '../runner/checkPrerequisites.js';
 import { loadEnvFile } from '../runner/loadEnvFile.js';
 import { findRunningEnvironment } from '../runner/runningEnvironment.js';
@@ -11,10 +12,12 @@ import { TEST_LOGINS } from '../seed/testLogins.js';
 async function seedThroughOwnServer() {
   const databaseUrl = getDevelopmentDatabaseUrl();
   await checkPrerequisites({ databaseUrl });
+  // The demo report prints the API's address, so this server takes the port that `npm run dev` will use.
+  const port = await chooseApiPort();
   const mailbox = await startMailbox();
   let api;
   try {
-    api = await startApi({ databaseUrl, smtpUrl: mailbox.smtpUrl, publicUrl: 'http://localhost:3000' });
+    api = await startApi({ databaseUrl, smtpUrl: mailbox.smtpUrl, publicUrl: `http://localhost:${port}`, port });
     return await seedDemoCompany({ url: api.url, getSignInCode: mailbox.getSignInCode });
   } finally {
     await api?.close();

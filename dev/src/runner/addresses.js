@@ -1,5 +1,6 @@
 import getPort, { portNumbers } from 'get-port';
 
+const DEFAULT_API_PORT = 3000;
 const PORT_SEARCH_RANGE = 100;
 const MIN_PORT = 1024;
 const MAX_PORT = 65535;
@@ -13,6 +14,10 @@ export async function choosePort(variableName, defaultPort) {
     throw new Error(`${variableName} must be an integer from ${MIN_PORT} to ${MAX_PORT}, received "${value}".`);
   }
   return getPort({ port: portNumbers(preferredPort, Math.min(preferredPort + PORT_SEARCH_RANGE, MAX_PORT)) });
+}
+
+export function chooseApiPort() {
+  return choosePort('PORT', DEFAULT_API_PORT);
 }
 
 /**

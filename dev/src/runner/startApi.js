@@ -27,15 +27,18 @@ async function createStorage(databaseUrl) {
   };
 }
 
-/** Starts the API on a free loopback port: on PostgreSQL and the disk, or in memory when `databaseUrl` is null. */
-export async function startApi({ databaseUrl, smtpUrl, publicUrl }) {
+/**
+ * Starts the API on PostgreSQL and the disk, or in memory when `databaseUrl` is null.
+ * It listens on the loopback interface, at `port` or else a free one.
+ */
+export async function startApi({ databaseUrl, smtpUrl, publicUrl, port = 0 }) {
   const config = { ...DEVELOPMENT_CONFIG, publicUrl, logLevel: process.env.LOG_LEVEL || 'warn' };
   const { database, blobStore } = await createStorage(databaseUrl);
   const mailer = createSmtpMailer({ url: smtpUrl, from: 'Workmark <hello@workmark.example>' });
   const app = await createApp({ config, database, blobStore, mailer, clock: systemClock });
 
   return {
-    url: await app.listen({ host: '127.0.0.1', port: 0 }),
+    url: await app.listen({ host: '127.0.0.1', port }),
     async close() {
       await app.close();
       await database.close();
