@@ -53,6 +53,10 @@ describe('project.create', () => {
     expect(workspace.getRecord(type, record.id).deletedAt).toBeNull();
   });
 
+  it('rejects a customer that does not exist', async () => {
+    await expect(createProject(createTestWorkspace({ customer: [] }))).rejects.toMatchObject({ code: 'not_found' });
+  });
+
   it("rejects another customer's site", async () => {
     const otherSite = buildSite();
     const workspace = createTestWorkspace({ customer: [customer], site: [otherSite] });
@@ -64,6 +68,14 @@ describe('project.create', () => {
 });
 
 describe('project.update', () => {
+  it('archives a project', async () => {
+    const edit = { recordId: project.id, fields: { archivedAt: DEFAULT_TIMESTAMP } };
+
+    const updated = await createWorkspaceWithProject().applyMutation('project.update', edit);
+
+    expect(updated.status).toBe('archived');
+  });
+
   it.each([
     [null, 'in_progress'],
     [DEFAULT_TIMESTAMP, 'reported'],

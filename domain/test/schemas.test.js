@@ -82,6 +82,7 @@ describe('captureSchema', () => {
 describe('parseMutation', () => {
   it.each([
     ['annotation.update', { deletedAt: null }],
+    ['annotation.update', { capturedAt: '2027-01-01T10:00:00.000Z' }],
     ['annotation.update', { projectId: randomUUID() }],
     ['project.update', { createdBy: randomUUID() }],
     ['project.update', { status: 'reported' }],

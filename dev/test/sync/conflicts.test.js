@@ -95,7 +95,10 @@ describe('edits to one project', () => {
 
     await reconnectInOrder(engineer, owner);
 
-    expect(engineer.getState().projects.get(projectId)).toMatchObject({ title: 'Loft lights', notes: 'Key at number 12' });
+    expect(engineer.getState().projects.get(projectId)).toMatchObject({
+      title: 'Loft lights',
+      notes: 'Key at number 12',
+    });
   });
 
   it('keeps the later title when the earlier one reaches the server last', async () => {
