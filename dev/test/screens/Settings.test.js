@@ -185,6 +185,20 @@ describe('Uploads', () => {
     expect(await screen.findByText('That didn’t work. Please try again.')).toBeOnTheScreen();
   });
 
+  it('uploads a failed photo on Retry', async () => {
+    const device = await createOwnerDevice();
+    device.controls.setAirplaneMode(true);
+    const photoId = await device.capturePhoto(await device.createProject({ title: 'Kitchen rewire' }));
+    const failure = { uploadState: 'failed', uploadAttempts: 10, errorCode: 'storage_unavailable' };
+    await device.getServices().store.updateUploadTasks([photoId], failure);
+    device.controls.setAirplaneMode(false);
+    await renderApp(device, { route: 'Uploads' });
+
+    await pressButton('Retry Kitchen rewire');
+
+    expect(await screen.findByRole('heading', { name: 'Everything is uploaded' })).toBeOnTheScreen();
+  });
+
   it('discards a rejected change after confirmation', async () => {
     const device = await createOwnerDevice();
     const customerId = await device.createCustomer();
