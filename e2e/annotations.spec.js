@@ -133,6 +133,22 @@ test('pairs two existing photos and compares them with the slider', async ({ dev
   await expect(slider).toHaveAttribute('aria-valuenow', '80');
 });
 
+test('offers Try again in place of the slider while the photos are not downloaded', async ({ device, page }) => {
+  const beforePhotoId = randomUUID();
+  await startWithPhotos(device, [
+    { id: beforePhotoId, stage: 'before' },
+    { stage: 'after', beforePhotoId },
+  ]);
+  await device.setSwitches({ isAirplaneMode: true });
+  await openPhoto(device);
+
+  await page.getByRole('button', { name: /^Compare before and after/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Before and after' })).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(page.getByRole('slider')).toBeHidden();
+});
+
 test('unpairs two photos', async ({ device, page }) => {
   const beforePhotoId = randomUUID();
   const { owner } = await startWithPhotos(device, [

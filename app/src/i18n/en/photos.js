@@ -26,7 +26,7 @@ export const photos = {
     waitingTitle: 'Waiting for upload',
     waitingMessage: 'This photo is still on the device that took it.',
     unavailableTitle: 'Not downloaded yet',
-    unavailableMessage: 'Connect to the internet to see this photo.',
+    unavailableMessage: 'We couldn’t get this photo from the server. Check your signal.',
     purgedTitle: 'Image removed',
     purgedMessage: 'This photo was deleted and its image has gone for good.',
   },

@@ -6,9 +6,11 @@ import Card from '../../components/Card.js';
 import IconButton from '../../components/IconButton.js';
 import DarkScreen from '../../components/photos/DarkScreen.js';
 import PhotoFrame from '../../components/photos/PhotoFrame.js';
+import PhotoPlaceholder from '../../components/photos/PhotoPlaceholder.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useBottomOffsets } from '../../hooks/useBottomOffsets.js';
+import { useLargePhotoUri } from '../../hooks/useLargePhotoUri.js';
 import { useProjectPhotos } from '../../hooks/useProjectPhotos.js';
 import { useUndoableCommit } from '../../hooks/useUndoableCommit.js';
 import { buildUnpairing } from '../../services/photos/pairing.js';
@@ -32,6 +34,22 @@ function PhotoSummary({ photo: { annotation, capture } }) {
       </AppText>
     </Card>
   );
+}
+
+/** The slider takes every touch, so until both images are ready this shows a placeholder with its Try again. */
+function Comparison({ before, after }) {
+  const images = [useLargePhotoUri(before), useLargePhotoUri(after)];
+  const missingImage = images.find(({ status }) => status !== 'ready');
+  const reloadImages = () => images.forEach(({ reload }) => reload());
+
+  if (missingImage) {
+    return (
+      <View className="flex-1 items-center justify-center bg-fill">
+        <PhotoPlaceholder status={missingImage.status} isDetailed onRetry={reloadImages} />
+      </View>
+    );
+  }
+  return <PhotoFrame photo={after}>{(size) => <CompareSlider before={before} after={after} size={size} />}</PhotoFrame>;
 }
 
 export default function CompareScreen({ navigation, route }) {
@@ -64,7 +82,7 @@ export default function CompareScreen({ navigation, route }) {
           />
         }
       />
-      <PhotoFrame photo={after}>{(size) => <CompareSlider before={before} after={after} size={size} />}</PhotoFrame>
+      <Comparison before={before} after={after} />
       <View
         className="w-full max-w-form flex-row gap-2 self-center px-gutter pt-3"
         style={{ paddingBottom: aboveHomeBar }}
