@@ -28,7 +28,11 @@ function ActionRow({ action }) {
           </AppText>
         )}
       </View>
-      <View className="w-11 items-center">{isSelected && <Icon name="checkmark-circle" size={24} tone="link" />}</View>
+      {isSelected && (
+        <View className="w-11 items-center">
+          <Icon name="checkmark-circle" size={24} tone="link" />
+        </View>
+      )}
     </Pressable>
   );
 }

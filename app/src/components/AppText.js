@@ -21,6 +21,8 @@ export default function AppText({ variant = 'body', tone = 'ink', className = ''
   const { colours } = useTheme();
   return (
     <Text
+      // Avoids a single word on a paragraph's last line.
+      lineBreakStrategyIOS="push-out"
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: colours[tone] }, style]}
       {...textProps}

@@ -19,6 +19,12 @@ const VARIANTS = {
   pill: { classes: 'min-h-11 rounded-full bg-accent px-4', tone: 'on-accent', textVariant: 'metaStrong' },
 };
 
+// A translucent yellow leaves its label unreadable, so a disabled primary button is grey.
+function getDisabledStyles(variant) {
+  if (variant === 'primary') return { ...VARIANTS.secondary, tone: 'muted' };
+  return { ...VARIANTS[variant], classes: `${VARIANTS[variant].classes} opacity-40` };
+}
+
 export default function Button({
   label,
   icon,
@@ -29,14 +35,14 @@ export default function Button({
   ...pressableProps
 }) {
   const { colours } = useTheme();
-  const { classes, tone, textVariant, shadow } = VARIANTS[variant];
+  const { classes, tone, textVariant, shadow } = isDisabled ? getDisabledStyles(variant) : VARIANTS[variant];
   return (
     <Pressable
       role="button"
       accessibilityLabel={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      className={`flex-row items-center justify-center gap-2 active:opacity-70 ${classes} ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      className={`flex-row items-center justify-center gap-2 active:opacity-70 ${classes} ${className}`}
       style={shadow}
       {...pressableProps}
     >

@@ -5,6 +5,7 @@ import { ROOT_ROUTE_NAME, TABS } from '../constants/tabs.js';
 import { LAYOUT, SHADOWS } from '../constants/theme.js';
 import { useBottomOffsets } from '../hooks/useBottomOffsets.js';
 import AppText from './AppText.js';
+import BottomFade from './BottomFade.js';
 import Icon from './Icon.js';
 
 /** Floats at the bottom of its parent. The root route stays mounted under the other two, so Back returns to it. */
@@ -12,7 +13,7 @@ export default function NavigationPill() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const currentRouteName = useRoute().name;
-  const { aboveHomeBar } = useBottomOffsets();
+  const { aboveHomeBar, abovePill } = useBottomOffsets();
 
   function openTab(routeName) {
     if (routeName === currentRouteName) return;
@@ -22,31 +23,34 @@ export default function NavigationPill() {
   }
 
   return (
-    <View
-      role="tablist"
-      className="absolute left-3 right-3 flex-row rounded-full border border-border bg-card p-1"
-      style={[SHADOWS.floating, { bottom: aboveHomeBar, height: LAYOUT.navigationPillHeight }]}
-    >
-      {TABS.map(({ routeName, icon }) => {
-        const isSelected = routeName === currentRouteName;
-        const tone = isSelected ? 'ink' : 'secondary';
-        const label = t(`common.tabs.${routeName}`);
-        return (
-          <Pressable
-            key={routeName}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={() => openTab(routeName)}
-            className={`flex-1 items-center justify-center rounded-full active:opacity-60 ${isSelected ? 'bg-fill' : 'bg-card'}`}
-          >
-            <Icon name={isSelected ? icon : `${icon}-outline`} size={21} tone={tone} />
-            <AppText variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {label}
-            </AppText>
-          </Pressable>
-        );
-      })}
-    </View>
+    <>
+      <BottomFade height={abovePill} />
+      <View
+        role="tablist"
+        className="absolute left-3 right-3 flex-row rounded-full border border-border bg-card p-1"
+        style={[SHADOWS.floating, { bottom: aboveHomeBar, height: LAYOUT.navigationPillHeight }]}
+      >
+        {TABS.map(({ routeName, icon }) => {
+          const isSelected = routeName === currentRouteName;
+          const tone = isSelected ? 'ink' : 'secondary';
+          const label = t(`common.tabs.${routeName}`);
+          return (
+            <Pressable
+              key={routeName}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              onPress={() => openTab(routeName)}
+              className={`flex-1 items-center justify-center rounded-full active:opacity-60 ${isSelected ? 'bg-fill' : 'bg-card'}`}
+            >
+              <Icon name={isSelected ? icon : `${icon}-outline`} size={21} tone={tone} />
+              <AppText variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {label}
+              </AppText>
+            </Pressable>
+          );
+        })}
+      </View>
+    </>
   );
 }

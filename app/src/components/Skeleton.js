@@ -16,7 +16,7 @@ export default function Skeleton({ className = '', style }) {
   return (
     <View aria-hidden className={`overflow-hidden ${className}`} style={style}>
       <Animated.View style={[StyleSheet.absoluteFill, pulseStyle]}>
-        <View className="flex-1 bg-fill" />
+        <View className="flex-1 bg-border opacity-70" />
       </Animated.View>
     </View>
   );

@@ -65,7 +65,7 @@ export default function TextField({
           textAlignVertical={multiline ? 'top' : 'center'}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          className={`px-3 ${multiline ? 'min-h-[86px] py-[11px] leading-[21px]' : 'min-h-[46px]'}`}
+          className={`px-3 ${multiline ? 'max-h-[191px] min-h-[86px] py-[11px] leading-[21px]' : 'min-h-[46px]'}`}
           {...inputProps}
         />
       </View>

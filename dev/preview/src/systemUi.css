@@ -28,19 +28,27 @@ textarea:focus-visible {
   outline: none;
 }
 
-.system-bars {
+/* A multiline field grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+/* The browser's equivalent of AppText's lineBreakStrategyIOS. */
+body {
+  text-wrap-style: pretty;
+}
+
+.system-bars > * {
   position: fixed;
-  inset: 0;
+  inset-inline: 0;
   z-index: 10000;
-  display: flex;
-  flex-direction: column;
-  justify-content: space-between;
   color: #fff;
   mix-blend-mode: difference;
   pointer-events: none;
 }
 
 .system-status-bar {
+  top: 0;
   display: flex;
   align-items: center;
   justify-content: space-between;
@@ -49,11 +57,17 @@ textarea:focus-visible {
   font: 600 14px var(--system-font);
 }
 
+/* A sheet's backdrop is mid-grey, which the difference blend maps to itself. */
+body:has([aria-modal='true']) .system-status-bar {
+  mix-blend-mode: normal;
+}
+
 .system-status-bar::before {
   content: '9:41';
 }
 
 .system-home-indicator {
+  bottom: 0;
   width: 134px;
   height: 5px;
   margin: 0 auto 7px;

@@ -35,7 +35,13 @@ export default function AddressFields({ form, namePrefix = '' }) {
           {...getNextFieldProps(form, `${namePrefix}postcode`)}
           className="flex-1"
         />
-        <FormField {...getFieldProps('postcode')} autoCapitalize="characters" enterKeyHint="done" className="w-[42%]" />
+        <FormField
+          {...getFieldProps('postcode')}
+          placeholder={t('common.optional')}
+          autoCapitalize="characters"
+          enterKeyHint="done"
+          className="w-[42%]"
+        />
       </View>
     </>
   );

@@ -9,7 +9,7 @@ export default function DeletedRecordState({ onClose, ...emptyStateProps }) {
       icon="trash-outline"
       tone="neutral"
       message={t('common.deletedMessage')}
-      action={{ label: t('common.close'), onPress: onClose }}
+      action={{ label: t('common.close'), variant: 'secondary', onPress: onClose }}
       {...emptyStateProps}
     />
   );

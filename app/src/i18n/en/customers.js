@@ -31,9 +31,9 @@ export const customers = {
     addContactDetails: 'Add phone or e-mail',
     sections: { site: 'Sites', project: 'Projects', report: 'Reports' },
     emptySections: {
-      site: 'No sites yet. Add an address here or on a project.',
+      site: 'No sites for this customer yet.',
       project: 'No projects for this customer yet.',
-      report: 'Reports from this customer’s projects will show here.',
+      report: 'No reports for this customer yet.',
     },
     newProject: 'New project for this customer',
     deletedTitle: 'This customer has been deleted',

@@ -7,11 +7,13 @@ export const settings = {
     title: 'Your name',
     add: 'Add your name',
     editHint: 'Changes your name',
+    headline: 'Put your name to your work',
     hint: 'Shown on your photos and reports. Without it, we show your e-mail.',
     saved: 'Name saved',
   },
   companyName: {
     title: 'Company name',
+    headline: 'The name customers know',
     hint: 'Shown to your team and on new reports. Reports already made keep the old name.',
     saved: 'Company name saved',
   },
@@ -40,6 +42,7 @@ export const settings = {
     other: 'Logo and other files',
     explanation:
       'Freeing up space only removes files the server has confirmed. They download again when you need them.',
+    loadFailed: 'We couldn’t work out how much space your photos and reports take up.',
     freeUp: 'Free up space',
     confirmTitle: 'Free up {{size}}?',
     confirmMessage:

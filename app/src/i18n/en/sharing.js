@@ -10,6 +10,7 @@ export const sharing = {
     message: '{{title}}, from {{companyName}}',
     offline: 'You’re offline. Links need a connection, but you can still share the PDF itself.',
     listTitle: 'Links to this report',
+    empty: 'No links yet. Once you send one, you’ll see here when it’s opened.',
     loadFailed: 'Couldn’t load the links',
     created: 'Made {{time}}',
     opened: 'Opened {{date}}',

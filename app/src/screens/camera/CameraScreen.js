@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import EmptyState from '../../components/EmptyState.js';
 import ErrorState from '../../components/ErrorState.js';
 import DarkScreen from '../../components/photos/DarkScreen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import ScrollColumn from '../../components/ScrollColumn.js';
+import Skeleton from '../../components/Skeleton.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { usePlatform } from '../../hooks/usePlatform.js';
 import { useProjectPhotos } from '../../hooks/useProjectPhotos.js';
@@ -29,6 +31,17 @@ function PermissionDenied() {
   );
 }
 
+function CameraSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View accessible aria-label={t('common.loading')} className="grow gap-4">
+      <Skeleton className="grow rounded-card" />
+      <Skeleton className="h-11 rounded-full" />
+      <Skeleton className="h-[74px] w-[74px] self-center rounded-full" />
+    </View>
+  );
+}
+
 function CameraContent({ projectId, beforePhotoId }) {
   const { t } = useTranslation();
   const { permission, requestPermission } = usePermission(usePlatform().camera);
@@ -43,6 +56,7 @@ function CameraContent({ projectId, beforePhotoId }) {
       <ScreenHeader title={t('camera.title')} />
       <ScrollColumn>
         {permission === 'denied' && <PermissionDenied />}
+        {permission === 'granted' && status === 'loading' && <CameraSkeleton />}
         {permission === 'granted' && status === 'error' && (
           <ErrorState message={t('photos.loadFailed')} onRetry={reload} />
         )}

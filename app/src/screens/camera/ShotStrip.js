@@ -12,7 +12,7 @@ function ShotThumbnail({ photo, number, onPress }) {
       role="button"
       aria-label={t('camera.shotLabel', { number, stage: t(`common.stages.${stage}`) })}
       onPress={() => onPress(photo)}
-      className="mr-1.5 h-14 w-14 overflow-hidden rounded-thumbnail border-2 border-white active:opacity-70"
+      className="mr-1.5 h-[52px] w-[52px] overflow-hidden rounded-thumbnail border-2 border-white active:opacity-70"
     >
       <PhotoImage photo={photo} />
       {Boolean(caption) && (
@@ -30,7 +30,7 @@ export default function ShotStrip({ shots, pendingCount, onShotPress }) {
   const isSaving = pendingCount > 0;
   if (shots.length === 0 && !isSaving) return null;
   return (
-    <View className="absolute bottom-3 left-3 right-3 h-14 flex-row items-center gap-2">
+    <View className="absolute bottom-3 left-3 right-3 h-[52px] flex-row items-center gap-2">
       <FlatList
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -8,11 +8,19 @@ import ScreenHeader from '../../components/ScreenHeader.js';
 import ScrollColumn from '../../components/ScrollColumn.js';
 import Skeleton from '../../components/Skeleton.js';
 
+const PHOTO_SKELETON = (
+  <>
+    <Skeleton className="h-64 rounded-card" />
+    <Skeleton className="h-11 rounded-full" />
+    <Skeleton className="h-24 rounded-input" />
+  </>
+);
+
 /**
  * The screen to show while there is no photo. `status` and `onRetry` come from `useProjectPhotos`; with status
  * 'ready', the photo has left the project.
  */
-export default function PhotoFallback({ title, status, onRetry }) {
+export default function PhotoFallback({ title, status, skeleton = PHOTO_SKELETON, onRetry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -21,9 +29,7 @@ export default function PhotoFallback({ title, status, onRetry }) {
       <ScrollColumn>
         {status === 'loading' && (
           <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
-            <Skeleton className="h-64 rounded-card" />
-            <Skeleton className="h-11 rounded-full" />
-            <Skeleton className="h-24 rounded-input" />
+            {skeleton}
           </View>
         )}
         {status === 'error' && <ErrorState message={t('photos.loadFailed')} onRetry={onRetry} />}

@@ -2,6 +2,7 @@ import { LIMITS } from '@workmark/domain';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import Banner from '../../components/Banner.js';
+import EmptySection from '../../components/EmptySection.js';
 import FormIntroduction from '../../components/FormIntroduction.js';
 import FormScreen from '../../components/FormScreen.js';
 import OfflineBanner from '../../components/OfflineBanner.js';
@@ -63,8 +64,9 @@ export default function ReportLinksScreen({ route }) {
         />
       )}
       {!links && !error && <Skeleton className="h-[92px] rounded-card" />}
-      {links?.length > 0 && (
+      {links && (
         <Section title={t('sharing.links.listTitle')}>
+          {links.length === 0 && <EmptySection icon="eye-outline" message={t('sharing.links.empty')} />}
           {links.map((link) => (
             <LinkRow key={link.id} link={link} onRevoked={reload} />
           ))}

@@ -15,7 +15,7 @@ function ContactRow({ icon, text, label = text, onPress }) {
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="min-h-[50px] flex-row items-center gap-3 border-t border-border px-4 py-2 active:opacity-60"
+      className="min-h-[50px] flex-row items-center gap-3 border-t border-border px-4 py-3 active:opacity-60"
     >
       <Icon name={icon} tone="link" />
       <AppText variant="rowTitle" tone="link" className="min-w-0 flex-1">
@@ -38,7 +38,7 @@ export default function ContactCard({ customer }) {
   }
 
   return (
-    <Card>
+    <Card className="mb-2">
       <View className="flex-row items-center gap-3 p-3.5">
         <Avatar name={name} isProminent />
         <View className="flex-1">

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
+import EmptySection from '../../../components/EmptySection.js';
 import ListRow from '../../../components/ListRow.js';
 import ProjectRow from '../../../components/projects/ProjectRow.js';
 import ReportRow from '../../../components/reports/ReportRow.js';
@@ -14,6 +14,7 @@ import { useRecords } from '../../../hooks/useRecords.js';
 import { formatAddress } from '../../../utils/format.js';
 import { buildHistoryItems } from './buildHistoryItems.js';
 
+const SECTION_ICONS = { site: 'location-outline', project: 'briefcase-outline', report: 'document-text-outline' };
 const CONTENT_STYLE = { paddingHorizontal: LAYOUT.gutter, paddingBottom: LAYOUT.gutter };
 
 /** The customer's sites, projects and reports as one virtualised list under `header`. */
@@ -63,13 +64,7 @@ export default function CustomerHistory({ customerId, header }) {
           </View>
         );
       default:
-        return (
-          <View className="mb-2 rounded-card bg-fill p-4">
-            <AppText variant="meta" tone="secondary">
-              {t(`customers.detail.emptySections.${section}`)}
-            </AppText>
-          </View>
-        );
+        return <EmptySection icon={SECTION_ICONS[section]} message={t(`customers.detail.emptySections.${section}`)} />;
     }
   }
 

@@ -27,7 +27,7 @@ function TextForm({ form, onSubmit }) {
         enterKeyHint="done"
         onSubmitEditing={handleSubmit}
       />
-      <Button label={t('markup.textSubmit')} onPress={handleSubmit} className="mb-3 mt-4" />
+      <Button label={t('markup.textSubmit')} onPress={handleSubmit} className="mt-4" />
     </>
   );
 }

@@ -8,18 +8,27 @@ import PhotoGrid from '../../../components/photos/PhotoGrid.js';
 import Skeleton from '../../../components/Skeleton.js';
 import { usePlatform } from '../../../hooks/usePlatform.js';
 
+function StageSkeleton() {
+  return (
+    <View className="gap-3.5">
+      <Skeleton className="h-4 w-24 rounded-full" />
+      <View className="flex-row gap-2">
+        <Skeleton className="h-28 flex-1 rounded-thumbnail" />
+        <Skeleton className="h-28 flex-1 rounded-thumbnail" />
+        <Skeleton className="h-28 flex-1 rounded-thumbnail" />
+      </View>
+    </View>
+  );
+}
+
 function GridPlaceholder({ status, onRetry, onImport }) {
   const { t } = useTranslation();
   if (status === 'error') return <ErrorState message={t('photos.loadFailed')} onRetry={onRetry} />;
   if (status === 'loading') {
     return (
-      <View accessible aria-label={t('common.loading')} className="gap-3.5 px-gutter pt-3.5">
-        <Skeleton className="h-4 w-24 rounded-full" />
-        <View className="flex-row gap-2">
-          <Skeleton className="h-28 flex-1 rounded-thumbnail" />
-          <Skeleton className="h-28 flex-1 rounded-thumbnail" />
-          <Skeleton className="h-28 flex-1 rounded-thumbnail" />
-        </View>
+      <View accessible aria-label={t('common.loading')} className="gap-6 px-gutter pt-3.5">
+        <StageSkeleton />
+        <StageSkeleton />
       </View>
     );
   }

@@ -24,7 +24,7 @@ function SiteOption({ label, isSelected, onPress }) {
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-3 px-3.5 py-2 active:opacity-60"
     >
-      <Icon name={isSelected ? 'radio-button-on' : 'radio-button-off'} size={22} tone={isSelected ? 'link' : 'muted'} />
+      <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={24} tone={isSelected ? 'link' : 'muted'} />
       <AppText variant={isSelected ? 'rowTitle' : 'small'} numberOfLines={3} className="flex-1">
         {label}
       </AppText>

@@ -15,7 +15,11 @@ export default function CompanyNameScreen() {
     <RestrictedScreen title={title} isAllowed={canEditWorkspace}>
       <NameForm
         title={title}
-        hint={t('settings.companyName.hint')}
+        introduction={{
+          icon: 'business-outline',
+          title: t('settings.companyName.headline'),
+          message: t('settings.companyName.hint'),
+        }}
         savedMessage={t('settings.companyName.saved')}
         schema={workspaceNameSchema}
         currentName={company}

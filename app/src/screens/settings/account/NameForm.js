@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import FormField from '../../../components/FormField.js';
+import FormIntroduction from '../../../components/FormIntroduction.js';
 import FormScreen from '../../../components/FormScreen.js';
 import { useAppForm } from '../../../hooks/useAppForm.js';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
 import { useToast } from '../../../hooks/useToast.js';
 
-/** A screen that edits the single field `name` of `schema`. */
-export default function NameForm({ title, savedMessage, schema, currentName, onSave, ...fieldProps }) {
+/** A screen that edits the single field `name` of `schema`. `introduction` holds FormIntroduction's props. */
+export default function NameForm({ title, introduction, savedMessage, schema, currentName, onSave, ...fieldProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useToast();
@@ -28,6 +29,7 @@ export default function NameForm({ title, savedMessage, schema, currentName, onS
       isSubmitting={formState.isSubmitting}
       onSubmit={handleSave}
     >
+      <FormIntroduction {...introduction} />
       <FormField
         control={control}
         name="name"

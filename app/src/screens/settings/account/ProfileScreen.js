@@ -11,7 +11,11 @@ export default function ProfileScreen() {
   return (
     <NameForm
       title={t('settings.profile.title')}
-      hint={t('settings.profile.hint')}
+      introduction={{
+        icon: 'person-outline',
+        title: t('settings.profile.headline'),
+        message: t('settings.profile.hint'),
+      }}
       savedMessage={t('settings.profile.saved')}
       schema={profileSchema}
       currentName={user.name}

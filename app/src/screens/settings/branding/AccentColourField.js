@@ -11,12 +11,13 @@ import ColourSheet from './ColourSheet.js';
 
 function Swatch({ colour, icon, ...pressableProps }) {
   return (
-    <Pressable
-      className="h-11 w-11 items-center justify-center rounded-full border border-border active:opacity-70"
-      style={{ backgroundColor: colour }}
-      {...pressableProps}
-    >
-      {icon && <Icon name={icon} tone={colord(colour).isDark() ? 'white' : 'on-accent'} />}
+    <Pressable className="h-11 w-11 p-0.5 active:opacity-70" {...pressableProps}>
+      <View
+        className="flex-1 items-center justify-center rounded-full border border-border"
+        style={{ backgroundColor: colour }}
+      >
+        {icon && <Icon name={icon} tone={colord(colour).isDark() ? 'white' : 'on-accent'} />}
+      </View>
     </Pressable>
   );
 }
@@ -31,7 +32,8 @@ export default function AccentColourField({ control }) {
   return (
     <View>
       <SectionLabel className="mb-2">{t('branding.accentColour')}</SectionLabel>
-      <View className="max-w-[400px] flex-row flex-wrap justify-between gap-y-2">
+      {/* Seven 44-point targets need 308 points, so on a narrow phone the row extends into the gutters. */}
+      <View className="w-full min-w-[308px] flex-row justify-between self-center">
         {Object.entries(ACCENT_SWATCHES).map(([name, colour]) => (
           <Swatch
             key={name}

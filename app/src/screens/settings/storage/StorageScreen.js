@@ -7,7 +7,6 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useConfirm } from '../../../hooks/useConfirm.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
-import { getErrorMessage } from '../../../i18n/getErrorMessage.js';
 import { formatByteCount } from '../../../utils/format.js';
 import UsageCard from './UsageCard.js';
 import { useStorageUsage } from './useStorageUsage.js';
@@ -45,7 +44,7 @@ export default function StorageScreen() {
       isSubmitDisabled={!usage?.freeableBytes}
       onSubmit={handleFreeUp}
     >
-      {error && <ErrorState message={getErrorMessage(error)} onRetry={reload} />}
+      {error && <ErrorState message={t('settings.storage.loadFailed')} onRetry={reload} />}
       {!usage && !error && <Skeleton className="h-[220px] rounded-card" />}
       {usage && <UsageCard usage={usage} />}
       {!error && <Banner tone="neutral" icon="shield-checkmark-outline" message={t('settings.storage.explanation')} />}
