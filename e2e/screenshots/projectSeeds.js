@@ -1,10 +1,18 @@
-// The records that the project and customer screenshots show.
+// The records that several scenario files show.
 import { randomUUID } from 'node:crypto';
 import { buildReportFields } from '@workmark/domain/test/factories.js';
 
 export function buildPhotos(countsByStage) {
   return Object.entries(countsByStage).flatMap(([stage, count]) => Array.from({ length: count }, () => ({ stage })));
 }
+
+export const BRANDING = {
+  accentColour: '#14508C',
+  address: 'Unit 4, Canal Road, Leeds LS12 2AA',
+  phone: '0113 496 0123',
+  email: 'office@acme.example',
+  footer: 'All work guaranteed for 12 months',
+};
 
 export const LETTINGS_CUSTOMER = {
   name: 'Northgate Lettings',

@@ -37,7 +37,7 @@ export const scenarios = [
   },
   {
     name: 'sign-in-code',
-    variants: ['phone', 'tablet', 'narrow'],
+    variants: ALL_VARIANTS,
     async run({ device, page }) {
       await requestCode(device, EMAIL);
       await page.keyboard.type('482');
@@ -87,7 +87,7 @@ export const scenarios = [
   },
   {
     name: 'session-removed',
-    variants: ['phone', 'narrow'],
+    variants: ['phone', 'tablet', 'narrow'],
     async run({ device, page }) {
       await removeEngineerWithPendingPhotos(device, 2);
       await getButton(page, 'Save photos').waitFor();

@@ -2,6 +2,8 @@ import { getButton } from '../../support/controls.js';
 import { expect } from '../../support/fixtures.js';
 import { pinchOut } from '../../support/gestures.js';
 import { startInCamera, takePhotoAsDiskFills } from '../../support/photoSteps.js';
+import { createLoadScenarios } from '../loadStates.js';
+import { ALL_VARIANTS } from '../variants.js';
 
 async function takeShots(page, count) {
   await page.getByRole('radio', { name: 'During' }).click();
@@ -32,7 +34,7 @@ function createSwitchScenario({ name, variants, switches, expectedText }) {
 export const scenarios = [
   {
     name: 'camera-shots',
-    variants: ['phone', 'tablet', 'narrow', 'largeText'],
+    variants: ALL_VARIANTS,
     async run({ device, page }) {
       await startInCamera(device);
       await takeShots(page, 3);
@@ -52,7 +54,7 @@ export const scenarios = [
   },
   createSwitchScenario({
     name: 'camera-permission',
-    variants: ['phone', 'narrow'],
+    variants: ALL_VARIANTS,
     switches: { cameraPermission: 'undetermined' },
     expectedText: 'Prove what you did',
   }),
@@ -127,4 +129,5 @@ export const scenarios = [
         .waitFor();
     },
   },
+  ...createLoadScenarios('camera', (page) => getButton(page, 'Capture').click()),
 ];

@@ -108,4 +108,14 @@ export const scenarios = [
       await expect(getButton(page, 'Remove site')).toBeVisible();
     },
   },
+  {
+    name: 'site-form-errors',
+    async run({ device, page }) {
+      await device.startSignedIn({ customers: [{ name: 'J. Sample' }] });
+      await openCustomer(page, 'J. Sample');
+      await getButton(page, 'Add site').click();
+      await getButton(page, 'Save').click();
+      await expect(page.getByRole('alert').first()).toBeVisible();
+    },
+  },
 ];

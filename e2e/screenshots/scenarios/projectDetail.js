@@ -3,6 +3,7 @@ import { expect } from '../../support/fixtures.js';
 import { createPhotoFile, INVALID_IMAGE_FILE } from '../../support/imageFiles.js';
 import { importFiles, selectPhotos } from '../../support/projectSteps.js';
 import { startSync } from '../../support/syncSteps.js';
+import { createLoadScenarios } from '../loadStates.js';
 import { addReport, KITCHEN_PROJECT, LETTINGS_PROJECTS, LONG_TEXT_PROJECT } from '../projectSeeds.js';
 import { ALL_VARIANTS } from '../variants.js';
 
@@ -19,17 +20,6 @@ async function openSelectionSheet(device, actionName, options) {
   await expect(device.page.getByRole('dialog')).toBeVisible();
 }
 
-/** @param {'pending'|'rejected'} loadState The state of every read of the project's photo records. */
-async function openUnloadedProject(device, loadState) {
-  const { projects } = await device.startSignedIn({ projects: [{}] });
-  await device.page.evaluate((state) => {
-    const { store } = window.preview.services.session.state.getState().workspaceServices;
-    store.loadProjectPhotos = () =>
-      state === 'pending' ? new Promise(() => {}) : Promise.reject(new Error('SQLITE_IOERR'));
-  }, loadState);
-  await device.openProject(projects[0].title);
-}
-
 export const scenarios = [
   {
     name: 'project-detail-photos',
@@ -40,8 +30,7 @@ export const scenarios = [
     name: 'project-detail-empty',
     run: ({ device }) => openProject(device, { project: {} }),
   },
-  { name: 'project-detail-loading', run: ({ device }) => openUnloadedProject(device, 'pending') },
-  { name: 'project-detail-error', run: ({ device }) => openUnloadedProject(device, 'rejected') },
+  ...createLoadScenarios('project-detail'),
   {
     name: 'project-detail-long-text',
     variants: ['phone', 'narrow'],
@@ -62,6 +51,14 @@ export const scenarios = [
       await addReport(owner, project);
       await startSync(page);
       await getButton(page, 'Reports 1').click();
+    },
+  },
+  {
+    name: 'project-detail-no-reports',
+    async run({ device, page }) {
+      await openProject(device, { project: {} });
+      await getButton(page, /^Reports/).click();
+      await expect(page.getByText('No reports yet')).toBeVisible();
     },
   },
   {

@@ -121,6 +121,17 @@ export const scenarios = [
     },
   },
   {
+    name: 'project-form-discard',
+    variants: ['phone', 'tablet'],
+    async run({ device, page }) {
+      await device.startSignedIn();
+      await openProjectForm(page);
+      await getTextbox(page, 'Job title').fill('Extractor fan');
+      await getButton(page, 'Back').click();
+      await expect(page.getByText('Discard your changes?')).toBeVisible();
+    },
+  },
+  {
     name: 'project-form-deleted',
     async run({ device, page }) {
       const { owner, projects } = await device.startSignedIn({ projects: [{}] });

@@ -4,15 +4,11 @@ import { getButton, waitForText } from '../../support/controls.js';
 import { expect } from '../../support/fixtures.js';
 import { fillSignOff, generateReport, openBuilder, stallPrinter } from '../../support/reportSteps.js';
 import { startSync } from '../../support/syncSteps.js';
+import { createLoadScenarios, stallDownloads } from '../loadStates.js';
+import { BRANDING } from '../projectSeeds.js';
 import { ALL_VARIANTS } from '../variants.js';
 
 const PHOTOS = ['before', 'before', 'before', 'defect', 'during', 'after', 'after'].map((stage) => ({ stage }));
-const BRANDING = {
-  accentColour: '#14508C',
-  address: 'Unit 4, Canal Road, Leeds LS12 2AA',
-  phone: '0113 496 0123',
-  footer: 'All work guaranteed for 12 months',
-};
 
 async function startInBuilder(device, photos = PHOTOS) {
   const company = await device.startSignedIn({ branding: BRANDING, projects: [{ photos }] });
@@ -178,6 +174,7 @@ export const scenarios = [
       await waitForText(page, 'The report wasn’t made');
     },
   },
+  ...createLoadScenarios('report-builder', (page) => getButton(page, 'Generate Report').click()),
   {
     name: 'report-preview-ready',
     variants: ALL_VARIANTS,
@@ -217,11 +214,18 @@ export const scenarios = [
     name: 'report-preview-loading',
     async run({ device, openDevice, page }) {
       await startWithRemoteReport({ device, openDevice });
-      await page.evaluate(() => {
-        window.preview.platform.transfers.download = () => new Promise(() => {});
-      });
+      await stallDownloads(page);
       await openFirstVersion(page);
       await waitForText(page, 'Opening the report…');
+    },
+  },
+  {
+    name: 'report-preview-load-error',
+    async run({ device, openDevice, page }) {
+      await startWithRemoteReport({ device, openDevice });
+      await device.setFaults({ isRefusing: true });
+      await openFirstVersion(page);
+      await getButton(page, 'Try again').waitFor();
     },
   },
   { name: 'report-list-versions', variants: ['phone', 'narrow'], run: startWithWaitingReports },

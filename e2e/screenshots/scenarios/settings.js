@@ -7,16 +7,12 @@ import {
   createRejectedFooterEdit,
   createRejectedPhotos,
   failFirstUpload,
+  startSync,
   takePhotosOffline,
 } from '../../support/syncSteps.js';
+import { BRANDING } from '../projectSeeds.js';
 import { ALL_VARIANTS } from '../variants.js';
 
-const BRANDING = {
-  accentColour: '#14508C',
-  address: 'Unit 4, Canal Road, Leeds LS12 2AA',
-  phone: '0113 496 0123',
-  email: 'office@acme.example',
-};
 const MEMBERS = [
   ...['admin', 'office', 'engineer'].map((role) => USERS_BY_ROLE[role]),
   { email: 'kasia.wojciechowska@acme.example', role: 'engineer', status: 'invited' },
@@ -73,6 +69,7 @@ export const scenarios = [
   },
   {
     name: 'settings-name',
+    variants: ['phone', 'tablet'],
     async run({ device, page }) {
       await device.startSignedIn();
       await openSettingsRow(page, 'Sam Taylor');
@@ -80,8 +77,17 @@ export const scenarios = [
     },
   },
   {
+    name: 'settings-company-name',
+    variants: ALL_VARIANTS,
+    async run({ device, page }) {
+      await device.startSignedIn();
+      await openSettingsRow(page, 'Company name');
+      await getTextbox(page, 'Company name').waitFor();
+    },
+  },
+  {
     name: 'settings-delete-account',
-    variants: ['phone', 'tablet'],
+    variants: ALL_VARIANTS,
     async run({ device, page }) {
       await device.startSignedIn();
       await openSettingsRow(page, 'Delete account');
@@ -139,6 +145,16 @@ export const scenarios = [
       await getButton(page, 'Use this colour').waitFor();
     },
   },
+  {
+    name: 'branding-forbidden',
+    async run({ device, page }) {
+      const { owner, members } = await device.startSignedIn({ role: 'admin' });
+      await openSettingsRow(page, 'Branding');
+      await owner.request('PATCH', `/members/${members[0].id}`, { role: 'engineer' });
+      await startSync(page);
+      await page.getByText('Only for owners and admins').waitFor();
+    },
+  },
   { name: 'team-list', variants: ALL_VARIANTS, run: openTeam },
   {
     name: 'team-empty-offline',
@@ -151,7 +167,7 @@ export const scenarios = [
   },
   {
     name: 'team-invite',
-    variants: ['phone', 'tablet'],
+    variants: ALL_VARIANTS,
     async run({ device, page }) {
       await openTeam({ device, page });
       await getButton(page, 'Invite someone').click();
@@ -211,12 +227,34 @@ export const scenarios = [
   },
   {
     name: 'storage-usage',
-    variants: ['phone', 'tablet'],
+    variants: ALL_VARIANTS,
     async run({ device, page }) {
       await device.startSignedIn({ projects: [{ photos: [{}, {}, {}, {}, {}, {}] }] });
       await takePhotosOffline(device, 1);
       await openSettingsRow(page, 'Storage');
       await page.getByText('Already on the server').waitFor();
+    },
+  },
+  {
+    name: 'storage-loading',
+    async run({ device, page }) {
+      await device.startSignedIn();
+      await page.evaluate(() => {
+        window.preview.platform.files.listFiles = () => new Promise(() => {});
+      });
+      await openSettingsRow(page, 'Storage');
+      await getButton(page, 'Free up space').waitFor();
+    },
+  },
+  {
+    name: 'storage-load-error',
+    async run({ device, page }) {
+      await device.startSignedIn();
+      await page.evaluate(() => {
+        window.preview.platform.files.listFiles = () => Promise.reject(new Error('EIO'));
+      });
+      await openSettingsRow(page, 'Storage');
+      await getButton(page, 'Try again').waitFor();
     },
   },
 ];

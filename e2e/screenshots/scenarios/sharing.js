@@ -1,8 +1,8 @@
 import { getButton, waitForText } from '../../support/controls.js';
 import { openExport, openLinks, shareNewLink, startWithReport, verifyFile } from '../../support/sharingSteps.js';
+import { BRANDING } from '../projectSeeds.js';
 import { ALL_VARIANTS } from '../variants.js';
 
-const BRANDING = { accentColour: '#14508C', phone: '0113 496 0123', email: 'office@acme.example' };
 const PHOTOS = [{ stage: 'before' }, { stage: 'after' }, { stage: 'after', isUploaded: false }];
 
 async function startWithLink({ device, page, backend }) {
@@ -31,6 +31,23 @@ export const scenarios = [
       await fetch(`${await startWithLink(context)}/pdf`);
       await shareNewLink(context.page, context.backend);
       await waitForText(context.page, /^Opened/);
+    },
+  },
+  {
+    name: 'links-empty',
+    async run({ device, page }) {
+      await startWithReport(device);
+      await openLinks(page);
+      await waitForText(page, 'No links yet');
+    },
+  },
+  {
+    name: 'links-load-error',
+    async run({ device, page }) {
+      await startWithReport(device);
+      await device.setFaults({ isRefusing: true });
+      await openLinks(page);
+      await waitForText(page, 'Couldn’t load the links');
     },
   },
   {

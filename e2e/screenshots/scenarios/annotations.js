@@ -1,0 +1,89 @@
+import { MARKUP_LIMITS } from '@workmark/domain';
+import { chooseMenuAction, getButton } from '../../support/controls.js';
+import { expect } from '../../support/fixtures.js';
+import { addMarkupText, drawShape, openPhoto } from '../../support/photoSteps.js';
+import { MARKUP, startInPhoto, startWithPhotos } from '../photoSeeds.js';
+import { ALL_VARIANTS } from '../variants.js';
+
+/** Opens the first photo, which is paired, before its image has been downloaded. */
+async function startInPhotoOffline(device) {
+  await startWithPhotos(device, { isPaired: true });
+  await device.setSwitches({ isAirplaneMode: true });
+  await openPhoto(device);
+}
+
+async function startInMarkup(device, markup) {
+  await startInPhoto(device, { firstPhoto: { markup } });
+  await getButton(device.page, 'Mark up photo').click();
+  await device.page.getByRole('img', { name: 'Drawing area' }).waitFor();
+}
+
+export const scenarios = [
+  { name: 'markup-main', variants: ALL_VARIANTS, run: ({ device }) => startInMarkup(device, MARKUP) },
+  { name: 'markup-empty', run: ({ device }) => startInMarkup(device, null) },
+  {
+    name: 'markup-offline',
+    async run({ device, page }) {
+      await startInPhotoOffline(device);
+      await getButton(page, 'Mark up photo').click();
+      await page.getByText('The original is kept').waitFor();
+    },
+  },
+  {
+    name: 'markup-text-too-long',
+    async run({ device, page }) {
+      await startInMarkup(device, null);
+      await addMarkupText(page, 'Loose neutral on the third fuse carrier from the left');
+      await page.getByText('characters or fewer').waitFor();
+    },
+  },
+  {
+    name: 'markup-limit',
+    async run({ device, page }) {
+      await startInMarkup(
+        device,
+        Array.from({ length: MARKUP_LIMITS.shapeCount }, (_, index) => MARKUP[index % MARKUP.length]),
+      );
+      await drawShape(page, 'Arrow', [0.8, 0.8], [0.6, 0.6]);
+      await page.getByText('Undo one to add another').waitFor();
+    },
+  },
+  {
+    name: 'compare-main',
+    variants: ALL_VARIANTS,
+    async run({ device, page }) {
+      await startInPhoto(device, { isPaired: true });
+      await page.getByRole('button', { name: /^Compare before and after/ }).click();
+      await expect(page.getByRole('slider').locator('img')).toHaveCount(2);
+    },
+  },
+  {
+    name: 'compare-offline',
+    async run({ device, page }) {
+      await startInPhotoOffline(device);
+      await page.getByRole('button', { name: /^Compare before and after/ }).click();
+      await page.getByText('Drag to compare').waitFor();
+    },
+  },
+  {
+    name: 'pair-picker-main',
+    variants: ALL_VARIANTS,
+    async run({ device, page }) {
+      await startInPhoto(device);
+      await chooseMenuAction(page, 'Photo actions', 'Pair with another photo');
+      await page
+        .getByRole('button', { name: /^After photo/ })
+        .locator('img')
+        .waitFor();
+    },
+  },
+  {
+    name: 'pair-picker-empty',
+    async run({ device, page }) {
+      await device.startSignedIn({ projects: [{ photos: [{ stage: 'before' }] }] });
+      await openPhoto(device);
+      await chooseMenuAction(page, 'Photo actions', 'Pair with another photo');
+      await page.getByText('No photo to pair with').waitFor();
+    },
+  },
+];
