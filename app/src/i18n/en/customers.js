@@ -31,7 +31,7 @@ export const customers = {
     addContactDetails: 'Add phone or e-mail',
     sections: { site: 'Sites', project: 'Projects', report: 'Reports' },
     emptySections: {
-      site: 'No sites for this customer yet.',
+      site: 'No sites yet. Add their address.',
       project: 'No projects for this customer yet.',
       report: 'No reports for this customer yet.',
     },
