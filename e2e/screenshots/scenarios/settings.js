@@ -198,7 +198,10 @@ export const scenarios = [
       await openUploadsOffline({ device, page }, 5);
       device.setFaults({ isLinkSlow: true });
       await device.setSwitches({ isAirplaneMode: false });
-      await page.getByRole('progressbar').nth(2).waitFor();
+      await page
+        .getByText(/^[3-9]\d%$/)
+        .first()
+        .waitFor();
     },
   },
   {

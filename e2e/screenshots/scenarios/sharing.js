@@ -1,4 +1,6 @@
 import { getButton, waitForText } from '../../support/controls.js';
+import { PROJECT_TITLE } from '../../support/createCompany.js';
+import { expect } from '../../support/fixtures.js';
 import { openExport, openLinks, shareNewLink, startWithReport, verifyFile } from '../../support/sharingSteps.js';
 import { BRANDING } from '../projectSeeds.js';
 import { ALL_VARIANTS } from '../variants.js';
@@ -9,6 +11,12 @@ async function startWithLink({ device, page, backend }) {
   await startWithReport(device, { branding: BRANDING });
   await openLinks(page);
   return shareNewLink(page, backend);
+}
+
+/** Chromium's PDF viewer is an extension frame, which shows the document's title once it has loaded. */
+async function waitForEmbeddedPdf(page) {
+  const findViewerFrame = () => page.frame({ url: /^chrome-extension:/ });
+  await expect.poll(() => findViewerFrame()?.getByText(PROJECT_TITLE).first().isVisible()).toBe(true);
 }
 
 async function startInExport(device) {
@@ -60,13 +68,24 @@ export const scenarios = [
     },
   },
   { name: 'export-start', variants: ALL_VARIANTS, run: ({ device }) => startInExport(device) },
-  { name: 'export-progress', run: (context) => runExport(context, { isLinkSlow: true }, /^[1-9]\d* KB of/) },
+  {
+    name: 'export-offline',
+    async run({ device, page }) {
+      await startInExport(device);
+      await device.setSwitches({ isAirplaneMode: true });
+      await waitForText(page, /You’re offline/);
+    },
+  },
+  { name: 'export-progress', run: (context) => runExport(context, { isLinkSlow: true }, /^\d{3} KB of/) },
   { name: 'export-error', run: (context) => runExport(context, { isRefusing: true }, /didn’t finish|offline/) },
   { name: 'export-ready', run: (context) => runExport(context, {}, 'Your export is ready') },
   {
     name: 'linkpage-report',
     variants: ['phone', 'tablet', 'narrow'],
-    run: async (context) => context.page.goto(await startWithLink(context)),
+    async run(context) {
+      await context.page.goto(await startWithLink(context));
+      if (context.isTablet) await waitForEmbeddedPdf(context.page);
+    },
   },
   {
     name: 'linkpage-unavailable',

@@ -5,7 +5,6 @@ import { renderPage, renderWordmark } from './layout.js';
 export function renderLinkPage(basePath, token, { link, report, workspace, hasLogo }) {
   const linkPath = `${basePath}/r/${token}`;
   const reportDetails = [
-    formatUtcDate(report.generatedAt),
     formatCount(report.photoIds.length, 'photo'),
     report.pageCount && formatCount(report.pageCount, 'page'),
     report.pdfByteCount && formatMegabytes(report.pdfByteCount),
@@ -23,7 +22,7 @@ export function renderLinkPage(basePath, token, { link, report, workspace, hasLo
           </div>
         </header>
         <svg class="rule" aria-hidden="true"><rect width="100%" height="100%" fill="${workspace.accentColour}" /></svg>
-        <p class="label">Photo report</p>
+        <p class="label">Photo report · ${formatUtcDate(report.generatedAt)}</p>
         <h1>${report.title}</h1>
         <p>${joinDetails(reportDetails)}</p>
         <div class="actions">
