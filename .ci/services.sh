@@ -83,4 +83,6 @@ stop_object_store() {
   [ -n "$object_store_pid" ] || return 0
   kill -KILL "$object_store_pid" || true
   wait "$object_store_pid" 2>/dev/null || true
+  object_store_pid=
+  unset S3_ENDPOINT
 }

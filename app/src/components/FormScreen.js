@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useBottomOffsets } from '../hooks/useBottomOffsets.js';
 import BottomBar from './BottomBar.js';
@@ -8,11 +9,12 @@ import ScrollColumn from './ScrollColumn.js';
 
 const KEYBOARD_GAP = 12;
 
-/** A header, a scrolling column of fields and a submit button that rides on the keyboard. */
+/** A header, optional `pinnedContent`, a scrolling column of fields and a submit button that rides on the keyboard. */
 export default function FormScreen({
   title,
   headerLeft,
   headerRight,
+  pinnedContent,
   note,
   submitLabel,
   submitIcon,
@@ -26,6 +28,7 @@ export default function FormScreen({
   return (
     <Screen>
       <ScreenHeader title={title} left={headerLeft} right={headerRight} />
+      {pinnedContent && <View className="w-full max-w-form self-center px-gutter pb-3.5">{pinnedContent}</View>}
       <ScrollColumn bottomOffset={0} className="gap-3.5">
         {children}
       </ScrollColumn>

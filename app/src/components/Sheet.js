@@ -55,6 +55,7 @@ export default function Sheet({ isVisible, onClose, title, footer, isScrollable 
   return (
     <Modal
       isVisible={isVisible && isFirst && !dismissal}
+      onBackdropPress={handleCancel}
       onBackButtonPress={handleCancel}
       {...hiddenEventProps}
       animationIn={isTablet ? 'fadeIn' : 'slideInUp'}

@@ -1,5 +1,5 @@
 import { isPhotoPurged } from '@workmark/domain';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useWorkspaceServices } from './useWorkspaceServices.js';
 
 /**
@@ -13,7 +13,8 @@ export function usePhotoUri(photo, size) {
   const [attemptIndex, setAttemptIndex] = useState(0);
   const reload = useCallback(() => setAttemptIndex((index) => index + 1), []);
   const requestKey = `${photo.id}:${size}`;
-  const uri = isPhotoPurged(photo) ? null : photoFiles.getCachedImageUri(photo.id, size);
+  const cachedUri = useSyncExternalStore(photoFiles.subscribe, () => photoFiles.getCachedImageUri(photo.id, size));
+  const uri = isPhotoPurged(photo) ? null : cachedUri;
 
   useEffect(() => {
     if (uri) return undefined;

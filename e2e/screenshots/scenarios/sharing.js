@@ -67,6 +67,14 @@ export const scenarios = [
       await waitForText(page, 'Links need a connection');
     },
   },
+  {
+    name: 'links-loading',
+    async run({ device, page }) {
+      await startWithReport(device);
+      await device.setFaults({ delayMs: 20_000 });
+      await openLinks(page);
+    },
+  },
   { name: 'export-start', variants: ALL_VARIANTS, run: ({ device }) => startInExport(device) },
   {
     name: 'export-offline',

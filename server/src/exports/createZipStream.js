@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { crc32 } from 'node:zlib';
-import { configure, Uint8ArrayReader, ZipWriter } from '@zip.js/zip.js';
+import { configure, ZipWriter } from '@zip.js/zip.js';
 
 // `maxWorkers` counts the entries being written in the whole process. At its default, two slow clients stall the rest.
 configure({ useWebWorkers: false, maxWorkers: Number.MAX_SAFE_INTEGER, chunkSize: 4 * 1024 * 1024 });
@@ -19,25 +19,23 @@ export function createZipStream(entries, openBlob) {
   const { readable, writable } = new TransformStream();
   const writer = new ZipWriter(writable);
 
-  /** Resolves to `{ byteCount, checksum, bytes }`, without `bytes` for a large file. */
+  /** Resolves to `{ byteCount, checksum, chunks }`, where `chunks` is an array or an async iterable. */
   async function readContent({ text, remoteKey }) {
-    if (!remoteKey) return describeBytes(Buffer.from(text));
+    if (!remoteKey) return { byteCount: Buffer.byteLength(text), checksum: crc32(text), chunks: [Buffer.from(text)] };
     const { stream, byteCount } = await openBlob(remoteKey);
-    if (byteCount <= MAX_BUFFERED_BYTES) return describeBytes(Buffer.concat(await stream.toArray()));
-
-    let checksum = 0;
-    for await (const chunk of stream) checksum = crc32(chunk, checksum);
-    return { byteCount, checksum };
+    if (byteCount > MAX_BUFFERED_BYTES) {
+      return { byteCount, checksum: await computeCrc(stream), chunks: readChunks(remoteKey) };
+    }
+    const chunks = await stream.toArray();
+    return { byteCount, checksum: await computeCrc(chunks), chunks };
   }
 
   async function* readChunks(remoteKey) {
     yield* (await openBlob(remoteKey)).stream;
   }
 
-  function addEntry({ path, remoteKey }, { byteCount, checksum, bytes }) {
-    const reader = bytes
-      ? new Uint8ArrayReader(bytes)
-      : { readable: ReadableStream.from(readChunks(remoteKey)), size: byteCount };
+  function addEntry({ path }, { byteCount, checksum, chunks }) {
+    const reader = { readable: ReadableStream.from(chunks), size: byteCount };
     return writer.add(path, reader, { ...ENTRY_OPTIONS, uncompressedSize: byteCount, crc32: checksum });
   }
 
@@ -56,6 +54,8 @@ export function createZipStream(entries, openBlob) {
   return output;
 }
 
-function describeBytes(bytes) {
-  return { byteCount: bytes.length, checksum: crc32(bytes), bytes };
+async function computeCrc(chunks) {
+  let checksum = 0;
+  for await (const chunk of chunks) checksum = crc32(chunk, checksum);
+  return checksum;
 }

@@ -5,12 +5,13 @@ import { formatListColumns, RECORD_TABLES } from './recordTables.js';
 const AFTER_REVISION_SQL = 'revision > 0 AND revision > $2';
 
 // One statement reads every table from one snapshot, so a concurrent commit cannot leave a gap in a page.
+// The subquery hides the limit from the planner, which otherwise sorts all rows of a workspace that it underestimates.
 const CHANGES_SQL = Object.entries(RECORD_TABLES)
   .map(
     ([type, { name, workspaceColumn }]) => `
       SELECT '${type}' AS type, revision, to_json(page) AS row FROM (
         SELECT revision, ${formatListColumns(type)} FROM ${name}
-        WHERE ${workspaceColumn} = $1 AND ${AFTER_REVISION_SQL} ORDER BY revision LIMIT $3
+        WHERE ${workspaceColumn} = $1 AND ${AFTER_REVISION_SQL} ORDER BY revision LIMIT (SELECT $3::bigint)
       ) page`,
   )
   .join(' UNION ALL ');

@@ -5,6 +5,8 @@ import { ignoreFailure, isConnectionError } from '../errors.js';
 
 const SOURCE_SIZES = { small: 'large', large: 'original' };
 const MAX_CONCURRENT_DOWNLOADS = 4;
+// Two originals of this size take 100 MB when decoded.
+const MAX_PARALLEL_RESIZE_PIXELS = 12_600_000;
 
 export function createPhotoFiles({ platform: { files, images }, api, paths }) {
   // Decoding an original takes about 48 MB, so one is resized at a time.
@@ -12,6 +14,19 @@ export function createPhotoFiles({ platform: { files, images }, api, paths }) {
   const runDownload = pLimit(MAX_CONCURRENT_DOWNLOADS);
   const existingUris = new Set();
   const pendingWrites = new Map();
+  const listeners = new Set();
+
+  function registerUri(uri) {
+    if (existingUris.has(uri)) return;
+    existingUris.add(uri);
+    for (const listener of listeners) listener();
+  }
+
+  /** Calls `listener` whenever `getCachedImageUri` gains an image. Returns the function that unsubscribes. */
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
 
   /** Runs `writeFile` once for concurrent requests of the same `uri`, and resolves to `uri`. */
   async function createFileOnce(uri, writeFile) {
@@ -19,7 +34,7 @@ export function createPhotoFiles({ platform: { files, images }, api, paths }) {
     if (!pendingWrites.has(uri)) pendingWrites.set(uri, writeFile());
     try {
       await pendingWrites.get(uri);
-      existingUris.add(uri);
+      registerUri(uri);
       return uri;
     } finally {
       pendingWrites.delete(uri);
@@ -37,7 +52,7 @@ export function createPhotoFiles({ platform: { files, images }, api, paths }) {
   async function getLocalImageUri(photoId, size) {
     const uri = paths.getPhotoUri(photoId, size);
     if (existingUris.has(uri) || (await files.exists(uri))) {
-      existingUris.add(uri);
+      registerUri(uri);
       return uri;
     }
     const sourceUri = size === 'original' ? null : await getLocalImageUri(photoId, SOURCE_SIZES[size]);
@@ -76,6 +91,17 @@ export function createPhotoFiles({ platform: { files, images }, api, paths }) {
     }
   }
 
+  /** Runs `operation` with two resizes at a time, unless one of `photos` is too large. Not for use under the camera. */
+  async function runWithParallelResizing(photos, operation) {
+    const hasLargePhoto = photos.some(({ capture }) => capture.widthPx * capture.heightPx > MAX_PARALLEL_RESIZE_PIXELS);
+    runResize.concurrency = hasLargePhoto ? 1 : 2;
+    try {
+      return await operation();
+    } finally {
+      runResize.concurrency = 1;
+    }
+  }
+
   function createRenditionsInBackground(photoId) {
     ignoreFailure(getLocalImageUri(photoId, 'small'));
   }
@@ -98,7 +124,9 @@ export function createPhotoFiles({ platform: { files, images }, api, paths }) {
     getImageUri,
     getLocalImageUri,
     getCachedImageUri,
+    subscribe,
     prefetchImages,
+    runWithParallelResizing,
     createRenditionsInBackground,
     removePurgedImages,
     waitUntilIdle,

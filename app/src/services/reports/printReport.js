@@ -35,24 +35,34 @@ export async function printReport(platform, { snapshot, images, signal, onProgre
     emitProgress();
   }
 
+  // The next batch is rendered while the print engine works on the current one.
+  const batches = renderBatches(platform.files, { snapshot, pages, images, signal });
+  emitProgress();
+  let batch = await batches.next();
+  while (!batch.done) [, batch] = await Promise.all([appendBatch(batch.value), batches.next()]);
+
+  return {
+    bytes: await pdf.save({ objectsPerTick: ParseSpeeds.Fast, useObjectStreams: false }),
+    pageCount: pages.length,
+  };
+}
+
+/** Yields arrays of page HTML, each of which makes a document of at most MAX_BATCH_BYTES. */
+async function* renderBatches(files, { snapshot, pages, images, signal }) {
   const emptyBatchBytes = getUtf8ByteCount(renderReportHtml(snapshot, []));
   let batch = { pageHtmls: [], byteCount: emptyBatchBytes };
-  emitProgress();
   for (const [pageIndex, page] of pages.entries()) {
     throwIfCancelled(signal);
-    const pageImages = await readPageImages(platform.files, page, images);
-    const pageHtml = renderPageHtml({ snapshot, pages, pageIndex, images: pageImages });
+    const pageHtml = renderPageHtml({ snapshot, pages, pageIndex, images: await readPageImages(files, page, images) });
     const pageBytes = getUtf8ByteCount(pageHtml);
     if (batch.byteCount + pageBytes > MAX_BATCH_BYTES) {
-      await appendBatch(batch.pageHtmls);
+      yield batch.pageHtmls;
       batch = { pageHtmls: [], byteCount: emptyBatchBytes };
     }
     batch.pageHtmls.push(pageHtml);
     batch.byteCount += pageBytes;
   }
-  await appendBatch(batch.pageHtmls);
-
-  return { bytes: await pdf.save({ objectsPerTick: ParseSpeeds.Fast }), pageCount: pages.length };
+  yield batch.pageHtmls;
 }
 
 async function createPdf({ title, branding, generatedAt }) {

@@ -61,6 +61,8 @@ export async function resolveReportImages(
     return estimatedPdfBytes > maxBytes ? null : { logoUri, urisByPhotoId, unavailablePhotoIds, estimatedPdfBytes };
   }
 
-  if (quality !== 'auto') return resolveSize(quality, Infinity);
-  return (await resolveSize('large', EMAIL_LIMIT_BYTES)) ?? resolveSize('small', Infinity);
+  return photoFiles.runWithParallelResizing(photos, async () => {
+    if (quality !== 'auto') return resolveSize(quality, Infinity);
+    return (await resolveSize('large', EMAIL_LIMIT_BYTES)) ?? resolveSize('small', Infinity);
+  });
 }

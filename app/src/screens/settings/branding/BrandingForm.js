@@ -9,6 +9,7 @@ import FormScreen from '../../../components/FormScreen.js';
 import { EMAIL_INPUT_PROPS } from '../../../constants/inputProps.js';
 import { useAppForm } from '../../../hooks/useAppForm.js';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard.js';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
@@ -23,12 +24,15 @@ import { useLogoDraft } from './useLogoDraft.js';
 const formSchema = brandingSchema.omit({ logoKey: true });
 
 const FIELD_NAMES = Object.keys(formSchema.shape);
+// Below this window height, a pinned sample and the keyboard would leave no room for the focused field.
+const MIN_PINNED_SAMPLE_WINDOW_HEIGHT = 780;
 
 export default function BrandingForm({ isOnboarding }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { logos } = useWorkspaceServices();
   const { showToast } = useToast();
+  const isSamplePinned = useLayout().height >= MIN_PINNED_SAMPLE_WINDOW_HEIGHT;
   const workspace = useRecords((state) => state.workspace);
   // Changes are measured from the record as opened, so saving keeps what a colleague changed meanwhile.
   const [initialWorkspace] = useState(workspace);
@@ -51,6 +55,8 @@ export default function BrandingForm({ isOnboarding }) {
     placeholder: t('common.optional'),
   });
 
+  const sampleHeader = <SampleHeader control={control} companyName={workspace.name} logoUri={logoDraft.uri} />;
+
   return (
     <FormScreen
       title={t('branding.title')}
@@ -58,6 +64,7 @@ export default function BrandingForm({ isOnboarding }) {
       headerRight={
         isOnboarding && <Button variant="link" label={t('branding.skip')} onPress={() => navigation.goBack()} />
       }
+      pinnedContent={isSamplePinned && sampleHeader}
       submitLabel={t('common.save')}
       isSubmitting={formState.isSubmitting}
       isSubmitDisabled={logoDraft.isPreparing}
@@ -66,7 +73,7 @@ export default function BrandingForm({ isOnboarding }) {
       {isOnboarding && (
         <FormIntroduction title={t('branding.onboardingTitle')} message={t('branding.onboardingMessage')} />
       )}
-      <SampleHeader control={control} companyName={workspace.name} logoUri={logoDraft.uri} />
+      {!isSamplePinned && sampleHeader}
       <LogoField draft={logoDraft} />
       <AccentColourField control={control} />
       <FormField
