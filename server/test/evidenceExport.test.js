@@ -21,8 +21,8 @@ beforeEach(async () => {
   projectId = await createProject(owner);
 });
 
-async function addPhoto({ isUploaded = true, capture: captureFields, ...annotation } = {}) {
-  const bytes = await createNoiseImage().jpeg().toBuffer();
+async function addPhoto({ isUploaded = true, size, capture: captureFields, ...annotation } = {}) {
+  const bytes = await createNoiseImage(size).jpeg().toBuffer();
   const capture = buildCapture({ projectId, sha256: computeSha256(bytes), ...captureFields });
   await commitMutation(owner, 'photo.create', { recordId: capture.id, fields: { capture, annotation } });
   if (isUploaded) await uploadPhoto(owner, { capture, bytes });
@@ -68,6 +68,15 @@ describe('GET /projects/:id/export', () => {
     await addPhoto({ stage: 'defect', isUploaded: false });
 
     expect(await downloadText('README.txt')).toMatch(/Not uploaded yet.*\r\n {2}Photo 1 \(Defect\)/);
+  });
+
+  it('keeps consecutive photos intact when each is larger than a socket buffer', async () => {
+    const size = { width: 4000, height: 3000 };
+    const photos = await Promise.all(['before', 'defect', 'during'].map((stage) => addPhoto({ stage, size })));
+
+    const exportedFiles = Object.values(await downloadExport()).slice(-photos.length);
+
+    expect(exportedFiles.map((bytes) => computeSha256(bytes))).toEqual(photos.map(({ bytes }) => computeSha256(bytes)));
   });
 
   it('omits a deleted photo', async () => {

@@ -8,7 +8,12 @@ const BYTE_COUNTS_BY_URI = { large: 150_000, small: 50_000 };
 function resolveImages({ photoCount = 1, photoFiles, ...request }) {
   const dependencies = {
     files: { getByteCount: async (uri) => BYTE_COUNTS_BY_URI[uri] },
-    photoFiles: { getImageUri: async (_photo, size) => size, getLocalImageUri: async () => null, ...photoFiles },
+    photoFiles: {
+      getImageUri: async (_photo, size) => size,
+      getLocalImageUri: async () => null,
+      runWithParallelResizing: (_photos, operation) => operation(),
+      ...photoFiles,
+    },
   };
   const photos = Array.from({ length: photoCount }, (_, index) => ({ id: `photo-${index}` }));
   return resolveReportImages(dependencies, { photos, logoUri: null, quality: 'auto', canDownload: true, ...request });

@@ -4,7 +4,7 @@ import { computeSha256 } from '../computeSha256.js';
 import { formatCaptureCsv } from './formatCaptureCsv.js';
 import { formatReadme } from './formatReadme.js';
 
-/** The entries of a project's evidence archive, for `createZipStream`. */
+/** The entries of a project's evidence archive, for `writeZip`. */
 export function listArchiveEntries({ photos, reports, members, ...context }) {
   const userNames = new Map(members.map((member) => [member.userId, getDisplayName(member)]));
   const photoFiles = sortPhotos(photos).map((photo, index) => describePhotoFile(photo, index + 1, userNames));

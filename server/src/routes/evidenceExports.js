@@ -1,3 +1,4 @@
+import { logError } from '../plugins/errorHandling.js';
 import { createBinaryResponse, idParamsSchema } from './schemas.js';
 import { setFileName } from './transfers.js';
 
@@ -11,10 +12,18 @@ export async function registerEvidenceExportRoutes(app) {
       params: idParamsSchema,
       response: createBinaryResponse('application/zip'),
     },
-    async handler({ membership, params }, reply) {
-      const { project, stream } = await app.services.evidenceExports.exportProject(membership, params.id);
+    async handler(request, reply) {
+      const { membership, params } = request;
+      const { project, writeArchive } = await app.services.evidenceExports.exportProject(membership, params.id);
       setFileName(reply, { type: 'attachment', baseName: `${project.reference} ${project.title}`, extension: 'zip' });
-      return reply.type('application/zip').send(stream);
+      const response = reply.type('application/zip').hijack().raw.writeHead(200, reply.getHeaders());
+      try {
+        await writeArchive(response);
+      } catch (error) {
+        // The status has been sent, so only an aborted transfer tells the client that the archive is incomplete.
+        logError(error, request);
+        response.destroy();
+      }
     },
   });
 }

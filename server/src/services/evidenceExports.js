@@ -1,12 +1,12 @@
 import { canExportEvidence } from '@workmark/domain';
 import { getTimestamp } from '../clock.js';
 import { requirePermission } from '../errors.js';
-import { createZipStream } from '../exports/createZipStream.js';
 import { listArchiveEntries } from '../exports/listArchiveEntries.js';
+import { writeZip } from '../exports/writeZip.js';
 import { requireRecord } from './requireRecord.js';
 
 export function createEvidenceExportService({ config, database, clock, blobs }) {
-  /** Returns the project and a stream of its ZIP archive. */
+  /** Returns the project and `writeArchive(response)`, which sends its ZIP archive. */
   async function exportProject(membership, projectId) {
     requirePermission(canExportEvidence(membership), membership, 'export evidence');
     const { workspaceId } = membership;
@@ -21,7 +21,7 @@ export function createEvidenceExportService({ config, database, clock, blobs }) 
       exportedAt: getTimestamp(clock),
       verifyUrl: `${config.publicUrl}/verify`,
     });
-    return { project, stream: createZipStream(entries, blobs.openBlob) };
+    return { project, writeArchive: (response) => writeZip(entries, blobs.openBlob, response) };
   }
 
   return { exportProject };

@@ -8,7 +8,8 @@ const READ_BUFFER_BYTES = 512 * 1024;
  * @property {string} stagingDirectory Where the files given to `putFile` must be written.
  * @property {(key: string, stagedPath: string) => Promise<void>} putFile
  *   Atomic, and durable once it resolves. It may move the staged file.
- * @property {(key: string) => Promise<{ stream: object, byteCount: number } | null>} openBlob
+ * @property {(key: string) => Promise<{ stream: object, byteCount: number, readInto?: Function } | null>} openBlob
+ *   `readInto(buffer)` replaces reading `stream`, allocates nothing, and resolves to the number of bytes read.
  * @property {(key: string) => Promise<void>} deleteBlob Succeeds when the blob is missing.
  * @property {(prefix: string) => Promise<void>} deletePrefix `prefix` ends with "/".
  */
@@ -33,7 +34,10 @@ export async function createDiskBlobStore({ directory }) {
     try {
       const file = await open(getBlobPath(key));
       const { size } = await file.stat();
-      return { stream: file.createReadStream({ highWaterMark: READ_BUFFER_BYTES }), byteCount: size };
+      const stream = file.createReadStream({ highWaterMark: READ_BUFFER_BYTES });
+      const readInto = async (buffer) =>
+        (await file.read(buffer, 0, size, 0).finally(() => stream.destroy())).bytesRead;
+      return { stream, byteCount: size, readInto };
     } catch (error) {
       if (error.code === 'ENOENT') return null;
       throw error;

@@ -16,19 +16,26 @@ function concatenate(strings) {
   return strings.reduce((result, string) => result + string, '');
 }
 
+/** Report HTML is ASCII: one other character would double the memory of a string that holds megabytes of base64. */
+export function escapeNonAscii(source) {
+  return source.replace(/[\u0080-\u{10FFFF}]/gu, (character) => `&#${character.codePointAt(0)};`);
+}
+
 function serialiseValue(value) {
   if (Array.isArray(value)) return concatenate(value.map(serialiseValue));
   if (value instanceof HtmlFragment) return value.source;
   if (value === null || value === undefined || value === false) return '';
-  return escapeHtml(value);
+  return escapeNonAscii(escapeHtml(value));
 }
 
 /** Nested fragments are kept, arrays are joined, and null, undefined and false render nothing. */
 export function html(strings, ...values) {
-  return new HtmlFragment(concatenate(strings.map((string, index) => string + serialiseValue(values[index]))));
+  return new HtmlFragment(
+    concatenate(strings.map((string, index) => escapeNonAscii(string) + serialiseValue(values[index]))),
+  );
 }
 
-/** Marks `source` as already safe. */
+/** Marks `source` as already safe and ASCII. */
 export function trustHtml(source) {
   return new HtmlFragment(source);
 }

@@ -49,18 +49,18 @@ export async function printReport(platform, { snapshot, images, signal, onProgre
 
 /** Yields arrays of page HTML, each of which makes a document of at most MAX_BATCH_BYTES. */
 async function* renderBatches(files, { snapshot, pages, images, signal }) {
-  const emptyBatchBytes = getUtf8ByteCount(renderReportHtml(snapshot, []));
+  // The HTML is ASCII, so its length is its byte count.
+  const emptyBatchBytes = renderReportHtml(snapshot, []).length;
   let batch = { pageHtmls: [], byteCount: emptyBatchBytes };
   for (const [pageIndex, page] of pages.entries()) {
     throwIfCancelled(signal);
     const pageHtml = renderPageHtml({ snapshot, pages, pageIndex, images: await readPageImages(files, page, images) });
-    const pageBytes = getUtf8ByteCount(pageHtml);
-    if (batch.byteCount + pageBytes > MAX_BATCH_BYTES) {
+    if (batch.byteCount + pageHtml.length > MAX_BATCH_BYTES) {
       yield batch.pageHtmls;
       batch = { pageHtmls: [], byteCount: emptyBatchBytes };
     }
     batch.pageHtmls.push(pageHtml);
-    batch.byteCount += pageBytes;
+    batch.byteCount += pageHtml.length;
   }
   yield batch.pageHtmls;
 }
@@ -98,8 +98,4 @@ async function readPageImages(files, page, { logoUri, urisByPhotoId }) {
   }
   const hasLogo = page.type === 'cover' && logoUri !== null;
   return { photos, logo: hasLogo ? renderDataUri('image/png', await files.readBase64(logoUri)) : null };
-}
-
-function getUtf8ByteCount(text) {
-  return new TextEncoder().encode(text).length;
 }

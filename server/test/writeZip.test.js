@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { Readable, Writable } from 'node:stream';
+import { PassThrough, Readable, Writable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { LIMITS } from '@workmark/domain';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createZipStream, MAX_BUFFERED_BYTES } from '../src/exports/createZipStream.js';
+import { MAX_BUFFERED_BYTES, writeZip } from '../src/exports/writeZip.js';
 import { runConcurrently } from './support/concurrency.js';
 import { readArchive } from './support/readArchive.js';
 
@@ -17,16 +17,18 @@ const LARGEST_PDF_CHUNKS = Array(LIMITS.pdfBytes / CHUNK.length).fill(CHUNK);
 /** Returns the `archive` of one file, and the `blobStreams` that it has opened so far. */
 function createArchive(chunks) {
   const blobStreams = [];
-  const archive = createZipStream(ENTRIES, async () => {
+  async function openBlob() {
     const stream = Readable.from(chunks, { objectMode: false });
     blobStreams.push(stream);
     return { stream, byteCount: chunks.length * chunks[0].length };
-  });
+  }
+  const archive = new PassThrough();
+  writeZip(ENTRIES, openBlob, archive).catch((error) => archive.destroy(error));
   onTestFinished(() => archive.destroy());
   return { archive, blobStreams };
 }
 
-describe('createZipStream', () => {
+describe('writeZip', () => {
   it('stores a file that is too large to hold in memory', async () => {
     const { archive } = createArchive(LARGE_FILE_CHUNKS);
 
