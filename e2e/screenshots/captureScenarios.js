@@ -11,7 +11,7 @@ function registerVariant(scenario, variantName) {
   test(`scenario ${scenario.name} as ${variantName}`, async ({ backend, device, openDevice, page }) => {
     await page.setViewportSize(viewport);
     if (textScale) await page.addInitScript(enlargeText, textScale);
-    await scenario.run({ backend, device, openDevice, page, isTablet: variantName === 'tablet' });
+    await scenario.run({ backend, device, openDevice, page, isTablet: ['tablet', 'portrait'].includes(variantName) });
 
     for (const colorScheme of colorSchemes) {
       const fileName = `${scenario.name}-${suffix}-${colorScheme}.png`;

@@ -101,6 +101,18 @@ describe('generating a report', () => {
   });
 });
 
+describe('the printed HTML', () => {
+  it('is ASCII whatever the script of its captions and markup', async () => {
+    const markup = [{ type: 'text', colour: '#DB4446', points: [[500, 500]], text: 'Łódź' }];
+    const { device, projectId } = await createProjectWithPhotos({ photos: [{ caption: '配電盤 – £5 🔧', markup }] });
+    const printCalls = recordCallArguments(device, 'printer.printToFile');
+
+    await createReport(device, projectId);
+
+    expect(printCalls[0][0]).not.toMatch(/[\u0080-\uFFFF]/);
+  });
+});
+
 describe('an extra page from the print engine', () => {
   async function createReportWithExtraPage(text) {
     const { device, projectId } = await createProjectWithPhotos({ photos: [{}] });

@@ -9,7 +9,7 @@ const MAX_CONCURRENT_DOWNLOADS = 4;
 const MAX_PARALLEL_RESIZE_PIXELS = 12_600_000;
 
 export function createPhotoFiles({ platform: { files, images }, api, paths }) {
-  // Decoding an original takes about 48 MB, so one is resized at a time.
+  // Decoding an original takes about 48 MB, so one is resized at a time, except in `runWithParallelResizing`.
   const runResize = pLimit(1);
   const runDownload = pLimit(MAX_CONCURRENT_DOWNLOADS);
   const existingUris = new Set();
