@@ -25,9 +25,9 @@ describe('after the server is restored from a backup', () => {
 
   const createEngineer = () => closeWithTest(createMemberDevice(server, owner, { email: ENGINEER_EMAIL }));
 
-  /** The first sync finds that the restore revoked the session. */
+  /** A sync finds that the restore revoked the session, unless the device's own timer has found it already. */
   async function signInAgain(device, email) {
-    await device.getServices().sync.syncNow();
+    await device.getServices()?.sync.syncNow();
     await device.signIn(email);
     await device.syncAll();
   }
@@ -156,7 +156,7 @@ describe('after the server is restored from a backup', () => {
     const [{ capture }] = await engineer.listPhotos(projectId);
     await engineer.syncAll();
     await server.restoreBackup();
-    await engineer.getServices().sync.syncNow();
+    await engineer.getServices()?.sync.syncNow();
     await engineer.signIn(ENGINEER_EMAIL);
     await signInAgain(owner, OWNER_EMAIL);
 
