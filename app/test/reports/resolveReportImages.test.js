@@ -11,7 +11,6 @@ function resolveImages({ photoCount = 1, photoFiles, ...request }) {
     photoFiles: {
       getImageUri: async (_photo, size) => size,
       getLocalImageUri: async () => null,
-      runWithParallelResizing: (_photos, operation) => operation(),
       ...photoFiles,
     },
   };

@@ -5,11 +5,9 @@ import { ignoreFailure, isConnectionError } from '../errors.js';
 
 const SOURCE_SIZES = { small: 'large', large: 'original' };
 const MAX_CONCURRENT_DOWNLOADS = 4;
-// Two originals of this size take 100 MB when decoded.
-const MAX_PARALLEL_RESIZE_PIXELS = 12_600_000;
 
 export function createPhotoFiles({ platform: { files, images }, api, paths }) {
-  // Decoding an original takes about 48 MB, so one is resized at a time, except in `runWithParallelResizing`.
+  // Decoding an original takes about 48 MB, so one is resized at a time.
   const runResize = pLimit(1);
   const runDownload = pLimit(MAX_CONCURRENT_DOWNLOADS);
   const existingUris = new Set();
@@ -91,17 +89,6 @@ export function createPhotoFiles({ platform: { files, images }, api, paths }) {
     }
   }
 
-  /** Runs `operation` with two resizes at a time, unless one of `photos` is too large. Not for use under the camera. */
-  async function runWithParallelResizing(photos, operation) {
-    const hasLargePhoto = photos.some(({ capture }) => capture.widthPx * capture.heightPx > MAX_PARALLEL_RESIZE_PIXELS);
-    runResize.concurrency = hasLargePhoto ? 1 : 2;
-    try {
-      return await operation();
-    } finally {
-      runResize.concurrency = 1;
-    }
-  }
-
   function createRenditionsInBackground(photoId) {
     ignoreFailure(getLocalImageUri(photoId, 'small'));
   }
@@ -126,7 +113,6 @@ export function createPhotoFiles({ platform: { files, images }, api, paths }) {
     getCachedImageUri,
     subscribe,
     prefetchImages,
-    runWithParallelResizing,
     createRenditionsInBackground,
     removePurgedImages,
     waitUntilIdle,

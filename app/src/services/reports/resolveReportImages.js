@@ -61,8 +61,6 @@ export async function resolveReportImages(
     return estimatedPdfBytes > maxBytes ? null : { logoUri, urisByPhotoId, unavailablePhotoIds, estimatedPdfBytes };
   }
 
-  return photoFiles.runWithParallelResizing(photos, async () => {
-    if (quality !== 'auto') return resolveSize(quality, Infinity);
-    return (await resolveSize('large', EMAIL_LIMIT_BYTES)) ?? resolveSize('small', Infinity);
-  });
+  if (quality !== 'auto') return resolveSize(quality, Infinity);
+  return (await resolveSize('large', EMAIL_LIMIT_BYTES)) ?? resolveSize('small', Infinity);
 }
