@@ -1,12 +1,18 @@
 import { View } from 'react-native';
 import { useBottomOffsets } from '../hooks/useBottomOffsets.js';
 import AppText from './AppText.js';
+import { useToastClearance } from './useToastClearance.js';
 
 /** A row of buttons above the home bar; give each `className="flex-1"`. `isNarrow` matches a form's column. */
 export default function BottomBar({ note, isNarrow = false, children }) {
   const { aboveHomeBar } = useBottomOffsets();
+  const handleLayout = useToastClearance();
   return (
-    <View className="border-t border-border bg-page pt-3" style={{ paddingBottom: aboveHomeBar }}>
+    <View
+      onLayout={handleLayout}
+      className="border-t border-border bg-page pt-3"
+      style={{ paddingBottom: aboveHomeBar }}
+    >
       <View className={`w-full gap-2 self-center px-gutter ${isNarrow ? 'max-w-form' : ''}`}>
         {Boolean(note) && (
           <AppText variant="meta" tone="secondary" className="text-center">

@@ -7,6 +7,7 @@ import { useBottomOffsets } from '../hooks/useBottomOffsets.js';
 import AppText from './AppText.js';
 import BottomFade from './BottomFade.js';
 import Icon from './Icon.js';
+import { useToastClearance } from './useToastClearance.js';
 
 /** Floats at the bottom of its parent. The root route stays mounted under the other two, so Back returns to it. */
 export default function NavigationPill() {
@@ -14,6 +15,7 @@ export default function NavigationPill() {
   const navigation = useNavigation();
   const currentRouteName = useRoute().name;
   const { aboveHomeBar, abovePill } = useBottomOffsets();
+  const handleLayout = useToastClearance({ bottomOffset: aboveHomeBar });
 
   function openTab(routeName) {
     if (routeName === currentRouteName) return;
@@ -27,6 +29,7 @@ export default function NavigationPill() {
       <BottomFade height={abovePill} />
       <View
         role="tablist"
+        onLayout={handleLayout}
         className="absolute left-3 right-3 flex-row rounded-full border border-border bg-card p-1"
         style={[SHADOWS.floating, { bottom: aboveHomeBar, height: LAYOUT.navigationPillHeight }]}
       >
@@ -41,7 +44,7 @@ export default function NavigationPill() {
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => openTab(routeName)}
-              className={`flex-1 items-center justify-center rounded-full active:opacity-60 ${isSelected ? 'bg-fill' : 'bg-card'}`}
+              className={`flex-1 items-center justify-center rounded-full active:opacity-60 ${isSelected ? 'bg-tile' : 'bg-card'}`}
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} size={21} tone={tone} />
               <AppText variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>

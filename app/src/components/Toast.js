@@ -6,6 +6,8 @@ import AppText from './AppText.js';
 import Icon from './Icon.js';
 import ThemeScope from './ThemeScope.js';
 
+const GAP = 12;
+
 const styles = StyleSheet.create({
   frame: { position: 'absolute', left: LAYOUT.gutter, right: LAYOUT.gutter, alignItems: 'center' },
   content: { maxWidth: '100%' },
@@ -13,11 +15,15 @@ const styles = StyleSheet.create({
   withoutAction: { pointerEvents: 'none' },
 });
 
-/** Dark in both themes. It floats above the navigation pill, a bottom bar and the keyboard. */
-export default function Toast({ message, isError, actionLabel, onActionPress }) {
-  const { abovePill } = useBottomOffsets();
+/** Dark in both themes. It floats above the home bar, the keyboard and the bottom `clearance` points of the window. */
+export default function Toast({ message, isError, clearance, actionLabel, onActionPress }) {
+  const { aboveHomeBar } = useBottomOffsets();
+  const bottom = Math.max(clearance, aboveHomeBar) + GAP;
   return (
-    <View style={[styles.frame, actionLabel ? styles.withAction : styles.withoutAction, { bottom: abovePill }]}>
+    <View
+      testID="toast-frame"
+      style={[styles.frame, actionLabel ? styles.withAction : styles.withoutAction, { bottom }]}
+    >
       <KeyboardStickyView style={styles.content}>
         <ThemeScope scheme="dark" className="max-w-full">
           <View

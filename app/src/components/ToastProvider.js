@@ -7,13 +7,19 @@ import Toast from './Toast.js';
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
-/** Shows one toast at a time; a new one replaces the current one. */
+/** Shows one toast at a time, above every view that `useToastClearance` has measured. A new one replaces the last. */
 export default function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [clearances, setClearances] = useState([]);
   const controls = useMemo(
     () => ({
       showToast: setToast,
       showError: (error) => setToast({ message: getErrorMessage(error), isError: true }),
+      addClearance(height) {
+        const clearance = { height };
+        setClearances((current) => [...current, clearance]);
+        return () => setClearances((current) => current.filter((other) => other !== clearance));
+      },
     }),
     [],
   );
@@ -42,6 +48,7 @@ export default function ToastProvider({ children }) {
         <Toast
           message={toast.message}
           isError={toast.isError}
+          clearance={Math.max(0, ...clearances.map(({ height }) => height))}
           actionLabel={toast.action?.label}
           onActionPress={handleActionPress}
         />

@@ -2,8 +2,7 @@ import { ROOT_ROUTE_NAME } from '../constants/tabs.js';
 import WorkspaceProvider from '../context/WorkspaceProvider.js';
 import { useSession } from '../hooks/useSession.js';
 import FailedStartScreen from '../screens/auth/FailedStartScreen.js';
-import RemovedMemberScreen from '../screens/auth/RemovedMemberScreen.js';
-import { authRoutes, setupRoutes } from '../screens/auth/routes.js';
+import { authRoutes, removalRoutes, setupRoutes } from '../screens/auth/routes.js';
 import WelcomeSheet from '../screens/auth/WelcomeSheet.js';
 import { cameraRoutes } from '../screens/camera/routes.js';
 import { customersRoutes } from '../screens/customers/routes.js';
@@ -36,7 +35,8 @@ export default function RootNavigator() {
   const isNewWorkspace = useSession((state) => state.isNewWorkspace);
 
   if (status === 'failed') return <FailedStartScreen />;
-  if (removalNotice) return <RemovedMemberScreen notice={removalNotice} />;
+  if (removalNotice)
+    return <StackNavigator key="removed" routes={removalRoutes} initialRoutes={[{ name: 'RemovedMember' }]} />;
   if (status === 'signedOut')
     return <StackNavigator key={status} routes={authRoutes} initialRoutes={[{ name: 'SignIn' }]} />;
   if (status === 'needsWorkspace')

@@ -8,11 +8,13 @@ import ScrollColumn from '../../components/ScrollColumn.js';
 import { useAppServices } from '../../hooks/useAppServices.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useSavePhotos } from '../../hooks/useSavePhotos.js';
+import { useSession } from '../../hooks/useSession.js';
 import { describePendingWork } from '../../i18n/describePendingWork.js';
 
-export default function RemovedMemberScreen({ notice }) {
+export default function RemovedMemberScreen() {
   const { t } = useTranslation();
   const { session } = useAppServices();
+  const notice = useSession((state) => state.removalNotice);
   const { runAction } = useAsyncAction();
   const { savePhotos, isSaving } = useSavePhotos(() => session.saveRetainedPhotos(notice.workspaceId));
   const work = describePendingWork(notice);

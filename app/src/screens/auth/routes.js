@@ -1,3 +1,4 @@
+import RemovedMemberScreen from './RemovedMemberScreen.js';
 import SignInCodeScreen from './SignInCodeScreen.js';
 import SignInScreen from './SignInScreen.js';
 import WorkspaceSetupScreen from './WorkspaceSetupScreen.js';
@@ -10,4 +11,8 @@ export const authRoutes = {
 /** For a signed-in user who has no workspace. */
 export const setupRoutes = {
   WorkspaceSetup: { component: WorkspaceSetupScreen },
+};
+
+export const removalRoutes = {
+  RemovedMember: { component: RemovedMemberScreen },
 };
