@@ -7,7 +7,7 @@ export default function Avatar({ name, isProminent = false }) {
   return (
     <View
       aria-hidden
-      className={`items-center justify-center rounded-full ${isProminent ? 'h-[52px] w-[52px] bg-accent' : 'h-11 w-11 bg-fill'}`}
+      className={`items-center justify-center rounded-full ${isProminent ? 'h-[52px] w-[52px] bg-accent' : 'h-11 w-11 bg-tile'}`}
     >
       <AppText
         variant={isProminent ? 'header' : 'rowTitle'}

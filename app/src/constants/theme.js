@@ -29,6 +29,7 @@ export const COLOURS = {
     page: '#FFFFFF',
     fill: '#F4F4F4',
     card: '#FFFFFF',
+    tile: '#F4F4F4',
     border: '#E0E0E0',
     ink: '#1E1E1E',
     secondary: '#565656',
@@ -47,6 +48,8 @@ export const COLOURS = {
     page: '#0A0A0A',
     fill: '#202020',
     card: '#1A1A1A',
+    // Behind an icon or initials on a card, where `fill` would be too close to `card`.
+    tile: '#303030',
     border: '#333333',
     ink: '#FFFFFF',
     secondary: '#C8C8C8',

@@ -9,7 +9,7 @@ extend([a11yPlugin]);
 const MIN_CONTRAST_RATIO = 4.5;
 
 const STATUSES = [...STAGES, 'warning', 'danger', 'info', 'success', 'neutral'];
-const SURFACES = ['page', 'fill', 'card'];
+const SURFACES = ['page', 'fill', 'card', 'tile'];
 const TINTS = ['accent-tint', ...STATUSES.map((status) => `${status}-tint`)];
 const STATUS_INKS = STATUSES.map((status) => `${status}-ink`);
 

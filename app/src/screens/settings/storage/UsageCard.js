@@ -22,7 +22,7 @@ export default function UsageCard({ usage }) {
           {t('settings.storage.hint')}
         </AppText>
       </View>
-      <View className="my-1 h-3 flex-row gap-0.5 overflow-hidden rounded-full bg-fill">
+      <View className="my-1 h-3 flex-row gap-0.5 overflow-hidden rounded-full bg-tile">
         {nonEmptySegments.map(({ key, byteCount, colourClass }) => (
           <View key={key} className={`min-w-1.5 ${colourClass}`} style={{ flexGrow: byteCount / totalBytes }} />
         ))}
