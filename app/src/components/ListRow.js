@@ -9,7 +9,10 @@ function getLineLimit(text, maxLineCount) {
   return /\s/.test(text) ? maxLineCount : 1;
 }
 
-/** `left` stands in for the icon tile and `right` for the chevron. `children` go under the subtitle. */
+/**
+ * `left` stands in for the icon tile and `right` for the chevron.
+ * `children` go under the subtitle, and `footer` across the card.
+ */
 export default function ListRow({
   title,
   subtitle,
@@ -21,6 +24,7 @@ export default function ListRow({
   onPress,
   className = '',
   children,
+  footer,
   ...cardProps
 }) {
   const label = [title, subtitle].filter(Boolean).join(', ');
@@ -28,22 +32,29 @@ export default function ListRow({
     <Card
       onPress={onPress}
       accessibilityLabel={onPress ? label : undefined}
-      className={`min-h-[70px] flex-row items-center gap-3 p-3 ${className}`}
+      className={`min-h-[70px] justify-center gap-3 p-3 ${className}`}
       {...cardProps}
     >
-      {icon ? <IconTile icon={icon} isDestructive={isDestructive} /> : left}
-      <View className="flex-1 gap-px">
-        <AppText variant="rowTitle" tone={isDestructive ? 'danger-ink' : 'ink'} numberOfLines={getLineLimit(title, 2)}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="meta" tone={subtitleTone} numberOfLines={getLineLimit(subtitle, 3)}>
-            {subtitle}
+      <View className="flex-row items-center gap-3">
+        {icon ? <IconTile icon={icon} isDestructive={isDestructive} /> : left}
+        <View className="flex-1 gap-px">
+          <AppText
+            variant="rowTitle"
+            tone={isDestructive ? 'danger-ink' : 'ink'}
+            numberOfLines={getLineLimit(title, 2)}
+          >
+            {title}
           </AppText>
-        )}
-        {children}
+          {Boolean(subtitle) && (
+            <AppText variant="meta" tone={subtitleTone} numberOfLines={getLineLimit(subtitle, 3)}>
+              {subtitle}
+            </AppText>
+          )}
+          {children}
+        </View>
+        {right ?? (onPress && <Icon name="chevron-forward" size={18} />)}
       </View>
-      {right ?? (onPress && <Icon name="chevron-forward" size={18} />)}
+      {footer}
     </Card>
   );
 }

@@ -34,7 +34,6 @@ function TaskAction({ task, title }) {
     });
   }
 
-  if (!task.errorCode) return <Icon name="time-outline" />;
   if (canRemoveTask(task)) return <Button variant="link" label={t('common.remove')} onPress={handleRemove} />;
   return (
     <Button
@@ -43,6 +42,17 @@ function TaskAction({ task, title }) {
       accessibilityLabel={t('uploads.retryLabel', { title })}
       onPress={() => runAction(() => uploads.retry([task.id]))}
     />
+  );
+}
+
+function TaskErrorFooter({ task, title }) {
+  return (
+    <View className="flex-row items-center gap-3 border-t border-border pt-3">
+      <AppText variant="meta" tone="secondary" className="flex-1">
+        {getErrorCodeMessage(task.errorCode)}
+      </AppText>
+      <TaskAction task={task} title={title} />
+    </View>
   );
 }
 
@@ -81,12 +91,12 @@ export default function UploadTaskRow({ row: { task, title, details } }) {
   }
 
   return (
-    <ListRow title={title} left={thumbnail} right={<TaskAction task={task} title={title} />} {...getSubtitleProps()}>
-      {task.errorCode && (
-        <AppText variant="meta" tone="secondary">
-          {getErrorCodeMessage(task.errorCode)}
-        </AppText>
-      )}
-    </ListRow>
+    <ListRow
+      title={title}
+      left={thumbnail}
+      right={task.errorCode ? null : <Icon name="time-outline" />}
+      footer={task.errorCode ? <TaskErrorFooter task={task} title={title} /> : null}
+      {...getSubtitleProps()}
+    />
   );
 }
