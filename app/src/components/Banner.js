@@ -1,18 +1,22 @@
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useTheme } from '../hooks/useTheme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
+import IconButton from './IconButton.js';
 
-/** `tone` is as for Badge. `action` is `{ label, onPress }`. */
+/** `tone` is as for Badge. `action` is `{ label, onPress }`. `onDismiss` adds a close button. */
 export default function Banner({
   title,
   message,
   icon = 'alert-circle-outline',
   tone = 'warning',
   action,
+  onDismiss,
   className = '',
 }) {
+  const { t } = useTranslation();
   const { colours } = useTheme();
   useAnnouncement(tone === 'danger' ? title : null);
   return (
@@ -42,6 +46,15 @@ export default function Banner({
           </Pressable>
         )}
       </View>
+      {onDismiss && (
+        <IconButton
+          variant="plain"
+          icon="close"
+          label={t('common.dismiss')}
+          onPress={onDismiss}
+          className="-m-3 -ml-2 self-start"
+        />
+      )}
     </View>
   );
 }

@@ -2,6 +2,8 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { createMemberDevice, createOwnerDevice, createTestEmail, renderApp } from './support/renderApp.js';
 import { fillFields, findButton, pressButton } from './support/userActions.js';
 
+const UPLOAD_FAILURE = { uploadState: 'failed', uploadAttempts: 10, errorCode: 'storage_unavailable' };
+
 describe('Settings', () => {
   it('hides Branding and Team from an engineer', async () => {
     const device = await createMemberDevice(await createOwnerDevice());
@@ -61,6 +63,51 @@ describe('Settings', () => {
     await pressButton('Dark');
 
     await waitFor(() => expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#FFFFFF' }));
+  });
+});
+
+describe('pending work of a former company', () => {
+  const BANNER_TITLE = 'Not uploaded to Northgate Heating';
+
+  /** Resolves to a device that left Northgate Heating with one pending photo, once Settings has dismissed its banner. */
+  async function dismissBanner() {
+    const formerOwnerDevice = await createOwnerDevice({ workspaceName: 'Northgate Heating' });
+    const projectId = await formerOwnerDevice.createProject();
+    await formerOwnerDevice.syncAll();
+    const device = await createMemberDevice(formerOwnerDevice);
+    device.controls.setAirplaneMode(true);
+    const photoId = await device.capturePhoto(projectId);
+    await device.getServices().store.updateUploadTasks([photoId], UPLOAD_FAILURE);
+    device.controls.setAirplaneMode(false);
+    await device.getSession().leaveWorkspace();
+    await device.createWorkspace();
+    await device.restart();
+    await renderApp(device, { route: 'Settings' });
+    await screen.findByText(BANNER_TITLE);
+    await pressButton('Dismiss');
+    await screen.findByText(/^Still here/);
+    return device;
+  }
+
+  it('keeps a dismissed banner hidden after a restart', async () => {
+    const device = await dismissBanner();
+    screen.unmount();
+
+    await device.restart();
+    await renderApp(device, { route: 'Settings' });
+
+    await findButton(/^Northgate Heating/);
+    expect(screen.queryByText(BANNER_TITLE)).not.toBeOnTheScreen();
+  });
+
+  it('saves the photos from the row that remains after a dismissal', async () => {
+    const device = await dismissBanner();
+
+    await pressButton(/^Northgate Heating/);
+    await pressButton('Save photos');
+
+    await screen.findByText('Photos saved');
+    expect(device.controls.savedFiles).toMatchObject([{ fileName: 'Northgate Heating 1.jpg' }]);
   });
 });
 
@@ -189,8 +236,7 @@ describe('Uploads', () => {
     const device = await createOwnerDevice();
     device.controls.setAirplaneMode(true);
     const photoId = await device.capturePhoto(await device.createProject({ title: 'Kitchen rewire' }));
-    const failure = { uploadState: 'failed', uploadAttempts: 10, errorCode: 'storage_unavailable' };
-    await device.getServices().store.updateUploadTasks([photoId], failure);
+    await device.getServices().store.updateUploadTasks([photoId], UPLOAD_FAILURE);
     device.controls.setAirplaneMode(false);
     await renderApp(device, { route: 'Uploads' });
 

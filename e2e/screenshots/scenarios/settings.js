@@ -7,6 +7,7 @@ import {
   createRejectedFooterEdit,
   createRejectedPhotos,
   failFirstUpload,
+  removeEngineerWithPendingPhotos,
   startSync,
   takePhotosOffline,
 } from '../../support/syncSteps.js';
@@ -32,6 +33,15 @@ async function openUploadsOffline({ device, page }, photoCount) {
   await page.getByRole('heading', { name: 'Waiting' }).waitFor();
 }
 
+async function openSettingsWithRetainedWork({ device, page }) {
+  await removeEngineerWithPendingPhotos(device, 2);
+  await getButton(page, 'Continue').click();
+  await getTextbox(page, 'Company name').fill('Okafor Electrical');
+  await getButton(page, 'Create company').click();
+  await getButton(page, 'Skip').click();
+  await openSettings(page);
+}
+
 export const scenarios = [
   {
     name: 'settings-owner',
@@ -48,6 +58,16 @@ export const scenarios = [
       await inviteToSecondCompany(backend, USERS_BY_ROLE.engineer.email);
       await openSettings(page);
       await getButton(page, 'Join Northgate Heating').waitFor();
+    },
+  },
+  { name: 'settings-retained-work', variants: ['phone', 'narrow'], run: openSettingsWithRetainedWork },
+  {
+    name: 'settings-retained-work-details',
+    async run({ device, page }) {
+      await openSettingsWithRetainedWork({ device, page });
+      await getButton(page, 'Dismiss').click();
+      await getButton(page, /not uploaded$/).click();
+      await getButton(page, 'Save photos').waitFor();
     },
   },
   {
@@ -236,6 +256,17 @@ export const scenarios = [
       await takePhotosOffline(device, 1);
       await openSettingsRow(page, 'Storage');
       await page.getByText('Already on the server').waitFor();
+    },
+  },
+  {
+    name: 'storage-freed',
+    variants: ['phone', 'largeText'],
+    async run({ device, page }) {
+      await device.startSignedIn({ projects: [{ photos: [{}, {}] }] });
+      await openSettingsRow(page, 'Storage');
+      await getButton(page, 'Free up space').click();
+      await pressSheetButton(page, 'Free up');
+      await page.getByText(/freed$/).waitFor();
     },
   },
   {

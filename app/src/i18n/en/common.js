@@ -6,6 +6,7 @@ export const common = {
   change: 'Change',
   clear: 'Clear',
   close: 'Close',
+  dismiss: 'Dismiss',
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',

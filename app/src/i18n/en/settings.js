@@ -30,7 +30,12 @@ export const settings = {
     declineMessage: 'To join {{company}} later, you’d need a new invite.',
     declineConfirm: 'Decline invite',
   },
-  retainedWork: 'Not uploaded to {{company}}: {{work}}. Safe on this device until you’re invited back.',
+  retainedWork: {
+    title: 'Not uploaded to {{company}}',
+    message: 'Safe on this device: {{work}}. This work will upload if you’re invited back.',
+    summary: '{{work}} not uploaded',
+    dismissed: 'Still here, under “This device”',
+  },
   appearance: { title: 'Appearance', system: 'Same as device', light: 'Light', dark: 'Dark' },
   storage: {
     title: 'Storage',

@@ -2,7 +2,7 @@ import { profileSchema, workspaceNameSchema } from '@workmark/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import InviteCard from '../../components/account/InviteCard.js';
-import RetainedWorkBanners from '../../components/account/RetainedWorkBanners.js';
+import RetainedWorkRows from '../../components/account/RetainedWorkRows.js';
 import Banner from '../../components/Banner.js';
 import FormField from '../../components/FormField.js';
 import FormIntroduction from '../../components/FormIntroduction.js';
@@ -79,7 +79,7 @@ export default function WorkspaceSetupScreen() {
         enterKeyHint="done"
         onSubmitEditing={handleCreate}
       />
-      <RetainedWorkBanners />
+      <RetainedWorkRows />
       {!hasInvites && (
         <Banner
           tone="neutral"

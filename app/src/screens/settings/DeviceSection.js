@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import RetainedWorkRows from '../../components/account/RetainedWorkRows.js';
 import ListRow from '../../components/ListRow.js';
 import Section from '../../components/Section.js';
 import SelectRow from '../../components/SelectRow.js';
@@ -75,6 +76,7 @@ export default function DeviceSection() {
   return (
     <Section title={t('settings.sections.device')}>
       <UploadsRow />
+      <RetainedWorkRows />
       <StorageRow />
       <AppearanceRow />
     </Section>

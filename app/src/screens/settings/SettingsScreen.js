@@ -3,7 +3,6 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import InviteCard from '../../components/account/InviteCard.js';
-import RetainedWorkBanners from '../../components/account/RetainedWorkBanners.js';
 import LargeHeader from '../../components/LargeHeader.js';
 import NavigationPill from '../../components/NavigationPill.js';
 import Screen from '../../components/Screen.js';
@@ -18,6 +17,7 @@ import AccountSection from './AccountSection.js';
 import CompanySection from './CompanySection.js';
 import DeviceSection from './DeviceSection.js';
 import IdentityCard from './IdentityCard.js';
+import RetainedWorkBanners from './RetainedWorkBanners.js';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
