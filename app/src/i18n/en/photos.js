@@ -91,6 +91,8 @@ export const photos = {
     pickerEmptyMessage: 'This project has no other photo that isn’t already in a pair.',
     backToPhoto: 'Back to photo',
     compareTitle: 'Before and after',
+    viewGroup: 'View',
+    views: { slider: 'Slider', sideBySide: 'Side by side' },
     slider: 'Before and after divider',
     sliderHint: 'Drag to compare',
     importedAt: 'Imported {{time}}',
