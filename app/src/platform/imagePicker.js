@@ -4,14 +4,7 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
-import { Platform } from 'react-native';
-
-const IOS_DISMISSAL_DURATION_MS = 600;
-
-// iOS resolves while the picker is still sliding away, with no later event, and drops a sheet presented meanwhile.
-async function waitForDismissal() {
-  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
-}
+import { runSystemModal } from './runSystemModal.js';
 
 function listPickedImages(result) {
   const assets = result?.assets ?? [];
@@ -20,15 +13,14 @@ function listPickedImages(result) {
 
 export const imagePicker = {
   async pickImages({ allowsMultiple }) {
-    const result = await launchImageLibraryAsync({
+    const options = {
       mediaTypes: ['images'],
       allowsMultipleSelection: allowsMultiple,
       // With these two values both platforms copy the original bytes instead of re-encoding them.
       quality: 1,
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
-    });
-    await waitForDismissal();
-    return listPickedImages(result);
+    };
+    return listPickedImages(await runSystemModal(() => launchImageLibraryAsync(options)));
   },
 
   /** Returns the selection of a picker that outlived the Android activity which opened it. */

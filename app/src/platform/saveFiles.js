@@ -2,13 +2,14 @@
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { joinFileUri } from './fileUris.js';
+import { runSystemModal } from './runSystemModal.js';
 
 const CANCELLATION_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 const EXTENSION_PATTERN = /(\.[^.]*)?$/;
 
 async function pickDirectory() {
   try {
-    return await Directory.pickDirectoryAsync();
+    return await runSystemModal(() => Directory.pickDirectoryAsync());
   } catch (error) {
     if (CANCELLATION_CODES.includes(error.code)) return null;
     throw error;
