@@ -2,6 +2,7 @@
 import { ignoreFailure } from '@workmark/app/src/services/errors.js';
 import { createCaptionDrafts } from '@workmark/app/src/services/photos/createCaptionDrafts.js';
 import { importPhotos } from '@workmark/app/src/services/photos/importPhotos.js';
+import { LIMITS } from '@workmark/domain';
 import { createEmail } from '@workmark/server/test/support/testClient.js';
 import { describe, expect, it } from 'vitest';
 import { takeUnsavedPicture } from '../support/deviceActions.js';
@@ -57,6 +58,39 @@ describe('a removal', () => {
     await waitUntilSignedOut(engineer);
 
     expect(getSessionState(engineer).removalNotice.photoCount).toBe(20);
+  });
+});
+
+describe('a caption draft over the length limit', () => {
+  const overlongText = 'x'.repeat(LIMITS.captionLength + 1);
+
+  async function saveOverlongDraft() {
+    const scenario = await createEngineer();
+    const photoId = await scenario.engineer.capturePhoto(scenario.projectId);
+    await scenario.engineer.syncAll();
+    const captions = createCaptionDrafts(scenario.engineer.getServices().store);
+    captions.setText(photoId, overlongText);
+    await captions.saveDrafts();
+    return { ...scenario, photoId };
+  }
+
+  it('survives a sign-out', async () => {
+    const { engineer, email, photoId } = await saveOverlongDraft();
+
+    await engineer.getSession().signOut();
+    await engineer.signIn(email);
+
+    expect(engineer.getState().preferences.overlongCaptions).toEqual({ [photoId]: overlongText });
+  });
+
+  it('counts as a retained change after a removal', async () => {
+    const { engineer, removeEngineer } = await saveOverlongDraft();
+
+    await removeEngineer();
+    await engineer.getServices()?.sync.syncNow();
+    await waitUntilSignedOut(engineer);
+
+    expect(getSessionState(engineer).removalNotice.changeCount).toBe(1);
   });
 });
 

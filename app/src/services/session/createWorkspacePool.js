@@ -1,7 +1,7 @@
 // The running workspaces of the signed-in user, and the register of workspaces that have data on this device.
 // A workspace keeps running after the user switches to another, so its uploads finish.
 import { listOriginalUris } from '../photos/unsavedPictures.js';
-import { summarisePendingWork } from '../store/selectors.js';
+import { countOverlongCaptions, summarisePendingWork } from '../store/selectors.js';
 import { openWorkspaceServices } from '../workspace/openWorkspaceServices.js';
 import { createScopeId } from './openAccountStorage.js';
 
@@ -59,17 +59,21 @@ export function createWorkspacePool({ platform, accountStorage, onAuthError }) {
       workspaceName,
       scopeId,
       photoCount: originalUris.length,
-      changeCount: changeCount + rejectedCount,
+      changeCount: changeCount + rejectedCount + countOverlongCaptions(store.state.getState()),
     };
   }
 
-  /** Stops the workspace and deletes its local data, except pending work. Resolves to a summary of that work. */
+  /**
+   * Stops the workspace and deletes its local data, except pending work and overlong captions.
+   * Resolves to a summary of what stays.
+   */
   async function releaseWorkspace(membership) {
     const { scopeId, services } = await takeStoppedEntry(membership);
-    const { hasPendingWork } = summarisePendingWork(services.store.state.getState());
-    await (hasPendingWork ? services.deleteConfirmedData() : services.deleteLocalData());
+    const state = services.store.state.getState();
+    const hasLocalWork = summarisePendingWork(state).hasPendingWork || countOverlongCaptions(state) > 0;
+    await (hasLocalWork ? services.deleteConfirmedData() : services.deleteLocalData());
     const retainedWork = await summariseRetainedWork(scopeId, services);
-    await setLocalWorkspace(scopeId, hasPendingWork ? { membership, retainedWork } : null);
+    await setLocalWorkspace(scopeId, hasLocalWork ? { membership, retainedWork } : null);
     return retainedWork;
   }
 

@@ -53,6 +53,11 @@ export function countUploadsByProject(state) {
   return counts;
 }
 
+/** The captions that are over the length limit. They cannot sync, so they exist only on this device. */
+export function countOverlongCaptions(state) {
+  return Object.keys(state.preferences.overlongCaptions ?? {}).length;
+}
+
 /** The one definition of pending work: what would be lost with this device. */
 export function summarisePendingWork(state) {
   const tasks = listUnconfirmedUploads(state);
