@@ -1,6 +1,7 @@
 // Files for the image picker, in the form that Playwright's `setFiles` takes.
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { HEIC_FIXTURE_PATH } from '../../dev/src/paths.js';
 import { getScenePath } from '../../dev/src/scenes/renderScenes.js';
 
 const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256" viewBox="0 0 48 48">
@@ -14,4 +15,8 @@ export async function createLogoFile() {
 
 export async function createPhotoFile() {
   return { name: 'leak.jpg', mimeType: 'image/jpeg', buffer: await readFile(await getScenePath('sink-trap-before')) };
+}
+
+export async function readHeicFile() {
+  return { name: 'IMG_0001.HEIC', mimeType: 'image/heic', buffer: await readFile(HEIC_FIXTURE_PATH) };
 }

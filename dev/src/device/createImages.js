@@ -1,9 +1,24 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
+const FILE_TYPE_BOX_SEARCH_BYTES = 64;
+const HEVC_BRAND_PATTERN = /^.{4}ftyp.*hei[cx]/s;
+
+// Phones decode HEIC, and sharp's prebuilt binaries have no HEVC decoder.
+async function openHeic(bytes) {
+  // Loading the decoder compiles WebAssembly, which only a process that opens a HEIC should pay for.
+  const { default: decodeHeic } = await import('heic-decode');
+  const { data, width, height } = await decodeHeic({ buffer: bytes });
+  return sharp(data, { raw: { width, height, channels: 4 } });
+}
+
 export function createImages(disk) {
-  // sharp caches by path, so it gets the bytes: a file may have been replaced since it was last opened.
-  const openImage = async (uri) => sharp(await readFile(disk.getPath(uri)), { failOn: 'error' });
+  async function openImage(uri) {
+    // sharp caches by path, so it gets the bytes: a file may have been replaced since it was last opened.
+    const bytes = await readFile(disk.getPath(uri));
+    const isHeic = HEVC_BRAND_PATTERN.test(bytes.toString('latin1', 0, FILE_TYPE_BOX_SEARCH_BYTES));
+    return isHeic ? openHeic(bytes) : sharp(bytes, { failOn: 'error' });
+  }
 
   return {
     async getSize(uri) {

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import {
   importPhotos,
   pickImportImages,
@@ -7,6 +8,8 @@ import { LIMITS } from '@workmark/domain';
 import { computeSha256 } from '@workmark/server/src/computeSha256.js';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { HEIC_FIXTURE_PATH } from '../../src/paths.js';
+import { getPendingWork } from '../support/deviceState.js';
 import { setUpDevices, waitUntil } from '../support/setUpDevices.js';
 
 const { createOwner } = setUpDevices();
@@ -14,6 +17,7 @@ const { createOwner } = setUpDevices();
 const createImage = (size) => sharp({ create: { width: 80, height: 60, channels: 3, background: 'teal', ...size } });
 const jpegBytes = await createImage().jpeg().toBuffer();
 const pngBytes = await createImage().png().toBuffer();
+const heicBytes = await readFile(HEIC_FIXTURE_PATH);
 
 let device;
 let projectId;
@@ -93,7 +97,13 @@ describe('importPhotos', () => {
     ['a text file', 'invalid_image', () => Buffer.from('Dear landlord')],
     ['an empty file', 'invalid_image', () => Buffer.alloc(0)],
     ['a JPEG without its image data', 'invalid_image', () => jpegBytes.subarray(0, -20)],
+    ['a HEIC that cannot be decoded', 'invalid_image', () => heicBytes.subarray(0, 1000)],
     ['a file over the byte limit', 'too_large', () => Buffer.concat([jpegBytes], LIMITS.photoBytes + 1)],
+    [
+      'a PNG over the pixel limit',
+      'too_many_pixels',
+      () => createImage({ width: 11_000, height: 10_001 }).png().toBuffer(),
+    ],
     [
       'an image over the pixel limit',
       'too_many_pixels',
@@ -123,6 +133,143 @@ describe('importPhotos', () => {
     await importFiles({ 'invalid.jpg': Buffer.alloc(0), 'valid.jpg': jpegBytes }, onProgress);
 
     expect(onProgress.mock.calls).toEqual([[1], [2]]);
+  });
+});
+
+describe('importing a HEIC', () => {
+  // Android's picker gives its copy of a HEIC the extension .jpeg.
+  it.each(['IMG_0001.HEIC', 'copy.jpeg'])('converts %s to a JPEG of the same size', async (fileName) => {
+    const { photos } = await importFiles({ [fileName]: heicBytes });
+
+    const metadata = await sharp(await readOriginal(photos[0])).metadata();
+    expect(metadata).toMatchObject({ format: 'jpeg', width: 240, height: 320 });
+  });
+
+  it('leaves its EXIF time and location out of the JPEG', async () => {
+    const { photos } = await importFiles({ 'IMG_0001.HEIC': heicBytes });
+
+    expect(await sharp(await readOriginal(photos[0])).metadata()).not.toHaveProperty('exif');
+  });
+});
+
+describe('importing an image with an alpha channel', () => {
+  const createRedImage = (alpha, size) =>
+    createImage({ channels: 4, background: { r: 255, g: 0, b: 0, alpha }, ...size });
+
+  async function readFirstPixel(photo) {
+    const pixels = await sharp(await readOriginal(photo))
+      .raw()
+      .toBuffer();
+    return [...pixels.subarray(0, 3)];
+  }
+
+  // JPEG compression moves a channel by less than 5.
+  const matchColour = (channels) => channels.map((value) => expect.closeTo(value, -1));
+
+  it.each(['png', 'webp', 'gif', 'avif'])('makes the transparent pixels of a %s white', async (format) => {
+    const { photos } = await importFiles({ plan: await createRedImage(0).toFormat(format).toBuffer() });
+
+    expect(await readFirstPixel(photos[0])).toEqual(matchColour([255, 255, 255]));
+  });
+
+  it('blends a translucent pixel with white', async () => {
+    const { photos } = await importFiles({ 'plan.png': await createRedImage(0.5).png().toBuffer() });
+
+    expect(await readFirstPixel(photos[0])).toEqual(matchColour([255, 127, 127]));
+  });
+
+  it('reduces a transparent image to 2,000 px', async () => {
+    const bytes = await createRedImage(0, { width: 4000, height: 400 }).png().toBuffer();
+
+    const { photos } = await importFiles({ 'plan.png': bytes });
+
+    expect(photos[0].capture).toMatchObject({ widthPx: 2000, heightPx: 200 });
+  });
+
+  it('keeps the size of an image whose pixels are all opaque', async () => {
+    const bytes = await createRedImage(1, { width: 4000, height: 400 }).png().toBuffer();
+
+    const { photos } = await importFiles({ 'screenshot.png': bytes });
+
+    expect(photos[0].capture).toMatchObject({ widthPx: 4000, heightPx: 400 });
+  });
+
+  it('keeps the size of an opaque image when resizing leaves a translucent last row, as on iOS', async () => {
+    const { images } = device.getPlatform();
+    const probe = createRedImage(1, { width: 256, height: 25 }).extend({ bottom: 1, background: '#ff000099' });
+    const { uri } = await writePickedImage(['probe.png', await probe.png().toBuffer()]);
+    vi.spyOn(images, 'resize').mockResolvedValueOnce({ uri, widthPx: 256, heightPx: 26 });
+    const bytes = await createRedImage(1, { width: 4000, height: 400 }).png().toBuffer();
+
+    const { photos } = await importFiles({ 'screenshot.png': bytes });
+
+    expect(photos[0].capture.widthPx).toBe(4000);
+  });
+});
+
+describe.each(['storage.setMany', 'crypto.hashFile'])('an import whose disk fills at %s', (callName) => {
+  async function importWhileDiskFills() {
+    await device.syncAll();
+    await device.controls.waitUntilIdle();
+    const unsubscribe = device.controls.subscribeToCalls(({ name }) => {
+      if (name === callName) device.controls.setDiskFull(true);
+    });
+    const result = await importFiles({ 'tenant.jpg': jpegBytes });
+    unsubscribe();
+    return result;
+  }
+
+  it('names the file', async () => {
+    const { failures } = await importWhileDiskFills();
+
+    expect(failures).toEqual([{ index: 0, fileName: 'tenant.jpg', code: 'disk_full' }]);
+  });
+
+  it('leaves no pending photo', async () => {
+    await importWhileDiskFills();
+
+    expect(getPendingWork(device).photoCount).toBe(0);
+  });
+
+  it('ends with one photo when the file is picked again', async () => {
+    await importWhileDiskFills();
+    device.controls.setDiskFull(false);
+
+    await importFiles({ 'picked-again.jpg': jpegBytes });
+    await device.getServices().captures.resumeCaptures();
+
+    expect(await device.listPhotos(projectId)).toHaveLength(1);
+  });
+
+  it('does not add the photo after a restart', async () => {
+    await importWhileDiskFills();
+    device.controls.setDiskFull(false);
+
+    await device.restart();
+    await device.getServices().captures.resumeCaptures();
+
+    expect(await device.listPhotos(projectId)).toEqual([]);
+  });
+});
+
+describe('a conversion that Android cuts short on a full disk', () => {
+  function truncateOutputs(truncatedFormat) {
+    const { files, images } = device.getPlatform();
+    const { resize } = images;
+    vi.spyOn(images, 'resize').mockImplementation(async (options) => {
+      const output = await resize(options);
+      const bytes = await files.readBytes(output.uri);
+      if (options.format === truncatedFormat) await files.writeBytes(output.uri, bytes.subarray(0, -20));
+      return output;
+    });
+  }
+
+  it.each(['png', 'jpeg'])('is reported as disk_full when the %s output is incomplete', async (format) => {
+    truncateOutputs(format);
+
+    const { failures } = await importFiles({ 'IMG_0001.HEIC': heicBytes });
+
+    expect(failures).toMatchObject([{ code: 'disk_full' }]);
   });
 });
 

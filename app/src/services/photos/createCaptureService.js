@@ -2,7 +2,7 @@
 // so a capture that a crash or a full disk interrupts is completed by `resumeCaptures`.
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { AppError } from '../errors.js';
+import { AppError, ignoreFailure } from '../errors.js';
 import { createUploadTask } from '../uploads/uploadTasks.js';
 import { getUnsavedPictureUri, listUnsavedPictures } from './unsavedPictures.js';
 
@@ -80,6 +80,27 @@ export function createCaptureService({ platform, store, paths, photoFiles }) {
     return runExclusively(completeCapture, createDraft(crypto.createUuid(), shot));
   }
 
+  /** Like `saveCapture`, for a picture that has another copy. On failure nothing is kept for `resumeCaptures`. */
+  function saveCaptureOrDiscard(shot) {
+    const draft = createDraft(crypto.createUuid(), shot);
+    return runExclusively(async () => {
+      try {
+        return await completeCapture(draft);
+      } catch (error) {
+        if (getDrafts().has(draft.id)) await discardCapture(draft);
+        throw error;
+      }
+    });
+  }
+
+  // A full disk may refuse to delete the stored draft. `resumeCaptures` drops a draft whose picture is missing.
+  async function discardCapture(draft) {
+    const pictureUris = [draft.cacheUri, getUnsavedPictureUri(paths, draft), paths.getPhotoUri(draft.id, 'original')];
+    for (const uri of pictureUris) await files.remove(uri);
+    await ignoreFailure(store.removeCaptureDraft(draft));
+    state.setState({ unsavedCount: getDrafts().size });
+  }
+
   async function listUnfinishedDrafts() {
     const drafts = new Map(getDrafts());
     for (const { id, shot } of await listUnsavedPictures(files, paths)) {
@@ -104,7 +125,7 @@ export function createCaptureService({ platform, store, paths, photoFiles }) {
     return runImport(resumeCaptures);
   }
 
-  return { state, saveCapture, runImport, resumeCaptures, finishCaptures };
+  return { state, saveCapture, saveCaptureOrDiscard, runImport, resumeCaptures, finishCaptures };
 }
 
 function buildLocationFields(location, capturedAtMs) {

@@ -2,8 +2,8 @@
 import { LIMITS } from '@workmark/domain';
 import { AppError, getErrorCode, rethrowDecodeError } from '../errors.js';
 import { readImageFormat } from '../files/readImageFormat.js';
+import { convertToJpeg } from './convertToJpeg.js';
 
-const CONVERSION_JPEG_QUALITY = 0.9;
 const DECODE_CHECK_EDGE_PX = 256;
 const PICKER_PROJECT_PREFERENCE = 'pickerProjectId';
 
@@ -27,8 +27,8 @@ export async function takeInterruptedImport({ platform, store }) {
 }
 
 /**
- * Imports `images` sequentially, to bound decoder memory. A failed image does not stop the others.
- * A session that ends meanwhile waits for the import.
+ * Imports `images` sequentially, to bound decoder memory. A failed image does not stop the others and is not
+ * retried, so the user can pick it again. A session that ends meanwhile waits for the import.
  *
  * @param {{ projectId: string, images: object[], onProgress: (processedCount: number) => void }} request
  * @returns {Promise<{ photoIds: string[], failures: { index: number, fileName: string | null, code: string }[] }>}
@@ -43,7 +43,7 @@ async function importImages({ platform, captures }, { projectId, images, onProgr
   for (const [index, { uri, fileName }] of images.entries()) {
     try {
       const picture = await preparePicture(platform, uri);
-      const photoId = await captures.saveCapture({
+      const photoId = await captures.saveCaptureOrDiscard({
         projectId,
         picture,
         capturedAtMs: platform.clock.now(),
@@ -59,22 +59,27 @@ async function importImages({ platform, captures }, { projectId, images, onProgr
   return { photoIds, failures };
 }
 
-async function preparePicture({ files, images }, uri) {
+async function preparePicture(platform, uri) {
+  const { files, images } = platform;
   await requireByteCountWithinLimit(files, uri);
-  const { widthPx, heightPx } = await images.getSize(uri).catch(rethrowDecodeError);
+  if ((await readImageFormat(files, uri)) === 'jpeg') {
+    const size = await images.getSize(uri).catch(rethrowDecodeError);
+    requirePixelCountWithinLimit(size);
+    await requireDecodable(platform, uri);
+    return { uri, ...size };
+  }
+
+  // A phone decodes the whole image to measure it, so the limits are checked on the result.
+  const picture = await convertToJpeg(platform, uri);
+  requirePixelCountWithinLimit(picture);
+  await requireByteCountWithinLimit(files, picture.uri);
+  return picture;
+}
+
+function requirePixelCountWithinLimit({ widthPx, heightPx }) {
   if (widthPx * heightPx > LIMITS.photoPixels) {
     throw new AppError('too_many_pixels', `${widthPx} x ${heightPx} exceeds ${LIMITS.photoPixels} pixels`);
   }
-  if ((await readImageFormat(files, uri)) === 'jpeg') {
-    await requireDecodable({ files, images }, uri);
-    return { uri, widthPx, heightPx };
-  }
-
-  const picture = await images
-    .resize({ uri, format: 'jpeg', quality: CONVERSION_JPEG_QUALITY })
-    .catch(rethrowDecodeError);
-  await requireByteCountWithinLimit(files, picture.uri);
-  return picture;
 }
 
 // A truncated download has a valid header and size, but no rendition could ever be made of it.

@@ -76,9 +76,14 @@ export function createEditOperations({ platform, view, pendingWork, history, get
     await pendingWork.update({ captureDrafts: { put: [draft] } });
   }
 
+  /** The draft stops counting as pending work even when a full disk refuses to delete it. */
   async function removeCaptureDraft(draft) {
-    await pendingWork.update({ captureDrafts: { remove: [draft] } });
-    view.publish();
+    try {
+      await pendingWork.update({ captureDrafts: { remove: [draft] } });
+    } finally {
+      pendingWork.removeFromMemory('captureDrafts', draft);
+      view.publish();
+    }
   }
 
   return {

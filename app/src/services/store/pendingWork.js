@@ -40,7 +40,13 @@ export async function openPendingWork(database, keys) {
     collections[name] = new Map(collections[name]).set(item.id, item);
   }
 
-  return { collections, update, putInMemory };
+  function removeFromMemory(name, item) {
+    const items = new Map(collections[name]);
+    items.delete(item.id);
+    collections[name] = items;
+  }
+
+  return { collections, update, putInMemory, removeFromMemory };
 }
 
 export function sortBySequence(items) {

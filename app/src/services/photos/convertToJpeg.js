@@ -1,0 +1,88 @@
+// Converts an image of any format to a JPEG. JPEG has no alpha channel and the native image library cannot fill a
+// background, so a transparent image is composited on white here, in JavaScript.
+import UPNG from '@pdf-lib/upng';
+import { AppError, rethrowDecodeError } from '../errors.js';
+
+const JPEG_QUALITY = 0.9;
+const PROBE_EDGE_PX = 256;
+// Bounds the time for which compositing blocks the JavaScript thread.
+const MAX_COMPOSITE_EDGE_PX = 2000;
+
+const RGBA_BYTE_COUNT = 4;
+const ALPHA_OFFSET = 3;
+const MAX_CHANNEL_VALUE = 255;
+// Allows for rounding in the native resampler.
+const MIN_OPAQUE_ALPHA = 250;
+const LOSSLESS_COLOUR_COUNT = 0;
+
+// JPEG's EOI marker and the type of PNG's IEND chunk.
+const END_MARKERS = { jpeg: [0xff, 0xd9], png: [0x49, 0x45, 0x4e, 0x44] };
+const END_MARKER_SEARCH_BYTES = 64;
+
+/** Resolves to `{ uri, widthPx, heightPx }` of a new file in the cache. An opaque image keeps its size. */
+export async function convertToJpeg(platform, uri) {
+  const probe = await readPixels(platform, uri, PROBE_EDGE_PX);
+  if (!hasTransparency(probe)) return writeJpeg(platform, uri);
+
+  const { crypto, files } = platform;
+  const { pixels, widthPx, heightPx } = await readPixels(platform, uri, MAX_COMPOSITE_EDGE_PX);
+  compositeOnWhite(pixels);
+  const compositeUri = files.getCacheUri(`${crypto.createUuid()}.png`);
+  const pngBuffer = UPNG.encode([pixels.buffer], widthPx, heightPx, LOSSLESS_COLOUR_COUNT);
+  await files.writeBytes(compositeUri, new Uint8Array(pngBuffer));
+  try {
+    return await writeJpeg(platform, compositeUri);
+  } finally {
+    await files.remove(compositeUri);
+  }
+}
+
+async function writeJpeg({ files, images }, uri) {
+  const jpeg = await images.resize({ uri, format: 'jpeg', quality: JPEG_QUALITY }).catch(rethrowDecodeError);
+  requireEndMarker(await files.readBytes(jpeg.uri), 'jpeg');
+  return jpeg;
+}
+
+/** Resolves to `{ pixels, widthPx, heightPx }`, where `pixels` is 8-bit RGBA. */
+async function readPixels({ files, images }, uri, maxEdgePx) {
+  const pngFile = await images.resize({ uri, maxEdgePx, format: 'png' }).catch(rethrowDecodeError);
+  const bytes = await files.readBytes(pngFile.uri);
+  await files.remove(pngFile.uri);
+  requireEndMarker(bytes, 'png');
+  const png = UPNG.decode(bytes);
+  const [frameBuffer] = UPNG.toRGBA8(png);
+  return { pixels: new Uint8Array(frameBuffer), widthPx: png.width, heightPx: png.height };
+}
+
+// On Android the image library ignores a failed write, so a full disk leaves a truncated file and no error.
+function requireEndMarker(bytes, format) {
+  const tail = bytes.subarray(-END_MARKER_SEARCH_BYTES);
+  const isMarkerAt = (startIndex) => END_MARKERS[format].every((byte, offset) => tail[startIndex + offset] === byte);
+  if (!tail.some((_byte, index) => isMarkerAt(index))) {
+    throw new AppError('disk_full', `${format} output of ${bytes.length} bytes has no end marker`);
+  }
+}
+
+function hasTransparency({ pixels, widthPx, heightPx }) {
+  // iOS rounds a fractional size up, which leaves the last row or column of a resized opaque image translucent.
+  const marginPx = Math.max(widthPx, heightPx) >= PROBE_EDGE_PX ? 1 : 0;
+  for (let y = 0; y < heightPx - marginPx; y += 1) {
+    for (let x = 0; x < widthPx - marginPx; x += 1) {
+      if (pixels[(y * widthPx + x) * RGBA_BYTE_COUNT + ALPHA_OFFSET] < MIN_OPAQUE_ALPHA) return true;
+    }
+  }
+  return false;
+}
+
+/** Modifies `pixels` in place. */
+function compositeOnWhite(pixels) {
+  for (let pixelOffset = 0; pixelOffset < pixels.length; pixelOffset += RGBA_BYTE_COUNT) {
+    const alphaIndex = pixelOffset + ALPHA_OFFSET;
+    if (pixels[alphaIndex] === MAX_CHANNEL_VALUE) continue;
+    const opacity = pixels[alphaIndex] / MAX_CHANNEL_VALUE;
+    for (let index = pixelOffset; index < alphaIndex; index += 1) {
+      pixels[index] = MAX_CHANNEL_VALUE - (MAX_CHANNEL_VALUE - pixels[index]) * opacity;
+    }
+    pixels[alphaIndex] = MAX_CHANNEL_VALUE;
+  }
+}
