@@ -1,11 +1,13 @@
 // Renders the real App on the real services and the Node platform. Importing this module starts a server for the
 // test file, and closes every device after each test.
-import { randomUUID } from 'node:crypto';
 import { act, configure, render, screen } from '@testing-library/react-native';
 import App from '@workmark/app/App.js';
+import { createEmail } from '@workmark/server/test/support/testClient.js';
 import { Dimensions, Modal, View } from 'react-native';
 import { createDeviceDriver } from '../../../src/testing/createDeviceDriver.js';
 import { createFakeViews } from './createFakeViews.js';
+
+export { createEmail as createTestEmail };
 
 const { createNodePlatform, startServerProcess } = globalThis.nodeHost;
 
@@ -39,10 +41,6 @@ afterEach(() => Promise.all(openDevices.splice(0).map((device) => device.close()
 
 afterAll(() => server.close());
 
-export function createTestEmail() {
-  return `${randomUUID()}@acme.example`;
-}
-
 export function getSignInCode(email) {
   return server.getSignInCode(email);
 }
@@ -57,7 +55,7 @@ export async function createTestDevice() {
 }
 
 /** A device signed in as the owner of an existing workspace, so that App opens on Projects and not on onboarding. */
-export async function createOwnerDevice({ email = createTestEmail(), workspaceName } = {}) {
+export async function createOwnerDevice({ email = createEmail(), workspaceName } = {}) {
   const firstDevice = await createTestDevice();
   await firstDevice.signIn(email);
   await firstDevice.createWorkspace(workspaceName);
@@ -69,7 +67,7 @@ export async function createOwnerDevice({ email = createTestEmail(), workspaceNa
 }
 
 /** A device signed in as a new member of the workspace of `ownerDevice`, past the welcome sheet. */
-export async function createMemberDevice(ownerDevice, { email = createTestEmail(), role = 'engineer' } = {}) {
+export async function createMemberDevice(ownerDevice, { email = createEmail(), role = 'engineer' } = {}) {
   await ownerDevice.getServices().team.inviteMember({ email, role });
   const device = await createTestDevice();
   await device.signIn(email);
