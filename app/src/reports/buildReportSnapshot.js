@@ -73,6 +73,7 @@ function buildPhotoEntry({ id, capture, annotation, remoteFile }, { showLocation
     caption: annotation.caption,
     markup: annotation.markup,
     isImported: capture.source === 'import',
+    isMoved: capture.projectId !== annotation.projectId,
     widthPx: capture.widthPx,
     heightPx: capture.heightPx,
     sha256: capture.sha256,

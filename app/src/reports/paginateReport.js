@@ -13,6 +13,7 @@ const MIN_SECTION_LINE_COUNT = 3;
 const MIN_FOOTER_TEXT_HEIGHT_PX = 16;
 const FOOTER_PADDING_PX = 12;
 const EVIDENCE_ROW_PADDING_PX = 15;
+const EVIDENCE_LINE_HEIGHT_PX = TEXT_BOXES.evidenceAuthor.fontSizePx * LINE_HEIGHT;
 
 const WHOLE_SENTENCES_PATTERN = /^.*([.!?] |[。\n])/s;
 
@@ -107,7 +108,8 @@ function paginateEvidence(photos, bodyHeightPx) {
   for (const photo of photos) {
     // The final line break makes an empty `deviceModel` count as a line: every row is at least two lines high.
     const author = `${photo.userName}\n${photo.deviceModel}\n`;
-    const rowHeightPx = estimateHeightPx(author, TEXT_BOXES.evidenceAuthor) + EVIDENCE_ROW_PADDING_PX;
+    const noteHeightPx = photo.isMoved ? EVIDENCE_LINE_HEIGHT_PX : 0;
+    const rowHeightPx = estimateHeightPx(author, TEXT_BOXES.evidenceAuthor) + noteHeightPx + EVIDENCE_ROW_PADDING_PX;
     if (rowHeightPx > freeHeightPx) {
       pages.push({ type: 'evidence', photos: [], rows: [], isContinued: true });
       freeHeightPx = tableHeightPx;

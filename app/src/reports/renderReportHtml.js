@@ -35,7 +35,8 @@ export function renderReportHtml(snapshot, pageHtmls) {
 
 /**
  * @param pages The result of `paginateReport`.
- * @param {{ logo: object|null, photos: Map<string, object> }} images Data URIs of the logo and of the page's photos.
+ * @param {{ logo: object|null, photos: Map<string, object> }} images The logo's data URI, and the argument of
+ *   `renderPhotoImage` for each of the page's photos.
  */
 export function renderPageHtml({ snapshot, pages, pageIndex, images }) {
   const page = pages[pageIndex];

@@ -17,7 +17,7 @@ describe('renderReportHtml', () => {
     const signOff = { name: text, strokes: [[[1, 1]]], signedAt: '2027-01-08T10:00:00Z', tzOffsetMin: 0 };
     const snapshot = buildSnapshot({ records, options: { title: text, summary: text, signOff }, userName: text });
     const pages = paginateReport(snapshot);
-    const images = { logo: null, photos: new Map() };
+    const images = { logo: null, photos: new Map([[snapshot.photos[0].id, { dataUri: '', widthPx: 4, heightPx: 3 }]]) };
 
     const html = renderReportHtml(
       snapshot,

@@ -1,3 +1,4 @@
+import { buildMove } from '@workmark/app/src/services/photos/bulkEdits.js';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
@@ -41,6 +42,22 @@ describe('the evidence record', () => {
     const pdf = await generatePdf(device, projectId);
 
     expect(pdf.text.match(/[0-9a-f]{32} [0-9a-f]{32}/g)).toHaveLength(36);
+    expect(listFooterBaselines(pdf)).toHaveLength(1);
+  });
+
+  it('notes each moved photo, without naming its former project or overflowing a page', async () => {
+    const { device, projectId, photoIds } = await createProjectWithPhotos({
+      project: { reference: 'P-0900' },
+      photos: Array(24).fill({}),
+    });
+    const targetProjectId = await device.createProject({ reference: 'P-0901' });
+    const { mutations } = buildMove(await device.listPhotos(projectId), targetProjectId);
+    await device.getServices().store.commit(mutations);
+
+    const pdf = await generatePdf(device, targetProjectId);
+
+    expect(pdf.text.match(/Moved from another project/g)).toHaveLength(photoIds.length);
+    expect(pdf.text).not.toContain('P-0900');
     expect(listFooterBaselines(pdf)).toHaveLength(1);
   });
 

@@ -32,6 +32,7 @@ export const pdf = {
     source: 'Source',
     camera: 'In-app camera',
     author: 'By',
+    moved: 'Moved from another project',
     receivedByServer: 'Received by server',
     received: 'Received',
     notUploaded: 'Not yet uploaded',

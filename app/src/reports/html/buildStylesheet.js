@@ -41,7 +41,7 @@ footer {
 .label { color: ${muted}; font-size: 11px; font-weight: 700; letter-spacing: 0.6px; text-transform: uppercase; }
 .meta { color: ${secondary}; font-size: 11px; }
 .frame { position: relative; overflow: hidden; background: ${fill}; }
-.contained { position: absolute; top: 0; left: 0; width: 100%; height: 100%; object-fit: contain; }
+.contained { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
 `;
 
 const OPENING_RULES = `

@@ -45,6 +45,13 @@ export function renderDataUri(mimeType, base64) {
   return trustHtml(`data:${mimeType};base64,${base64}`);
 }
 
+/** The SVG gives the image the proportions of `widthPx` and `heightPx`, so `dataUri` can be a proxy of any size. */
+export function renderPhotoImage(className, { dataUri, widthPx, heightPx }) {
+  return html`<svg class="${className}" viewBox="0 0 ${widthPx} ${heightPx}">
+    <image href="${dataUri}" width="${widthPx}" height="${heightPx}" preserveAspectRatio="none" />
+  </svg>`;
+}
+
 /** Renders a result of `fitText`. */
 export function renderFittedText(className, { text, fontSizePx }) {
   return html`<div class="text ${className}" dir="auto" style="font-size: ${fontSizePx}px">${text}</div>`;

@@ -35,7 +35,10 @@ function renderRow(photo) {
   return html`<tr>
     <td><b>${photo.number}</b></td>
     <td>${renderOrigin(photo)}</td>
-    <td class="author">${photo.userName}<br />${photo.deviceModel}</td>
+    <td class="author">
+      ${photo.userName}<br />${photo.deviceModel}
+      ${photo.isMoved && html`<div class="meta">${t('pdf.evidence.moved')}</div>`}
+    </td>
     <td>${renderReceipt(photo)}</td>
     <td class="hash">${photo.sha256.slice(0, HASH_LINE_LENGTH)}<br />${photo.sha256.slice(HASH_LINE_LENGTH)}</td>
   </tr>`;

@@ -4,7 +4,7 @@ import { isLandscape } from '../layOutCover.js';
 import { CONTENT_WIDTH_PX, TEXT_BOXES } from '../pageGeometry.js';
 import { buildSignaturePath, SIGNATURE_STROKE_WIDTH, SIGNATURE_VIEW_BOX } from '../signature.js';
 import { fitText } from '../textBudget.js';
-import { html, renderFittedText } from './html.js';
+import { html, renderFittedText, renderPhotoImage } from './html.js';
 
 const MAX_COVER_PHOTO_HEIGHT_PX = 528;
 
@@ -44,14 +44,14 @@ function renderFact({ label, value }) {
   </div>`;
 }
 
-// The frames clip the photos. `object-fit: cover` would make Chromium embed a lossless copy of the visible part.
+// The frames clip the photos. With `object-fit: cover`, Chromium would embed only the visible part of each image.
 function renderCoverPhotos(photos, images) {
   const frameWidthPx = CONTENT_WIDTH_PX / photos.length;
   const photoHeightsPx = photos.map(({ widthPx, heightPx }) => Math.floor((frameWidthPx * heightPx) / widthPx));
   const maxHeightPx = Math.min(MAX_COVER_PHOTO_HEIGHT_PX, ...photoHeightsPx);
   const imageClass = photos.length === 1 && !isLandscape(photos[0]) ? 'contained' : 'full-width';
   const frames = photos.map(
-    (photo) => html`<div class="frame"><img class="${imageClass}" src="${images.photos.get(photo.id)}" alt="" /></div>`,
+    (photo) => html`<div class="frame">${renderPhotoImage(imageClass, images.photos.get(photo.id))}</div>`,
   );
   return html`<div class="cover-photos" style="max-height: ${maxHeightPx}px">${frames}</div>`;
 }

@@ -3,7 +3,7 @@ import { renderMarkupSvg } from '../../markup/renderMarkupSvg.js';
 import { formatCaptureTime, formatCoordinates, joinDetails } from '../../utils/format.js';
 import { TEXT_BOXES } from '../pageGeometry.js';
 import { fitText } from '../textBudget.js';
-import { escapeNonAscii, html, renderFittedText, trustHtml } from './html.js';
+import { escapeNonAscii, html, renderFittedText, renderPhotoImage, trustHtml } from './html.js';
 
 const PLACEHOLDER_ICON = html`<svg viewBox="0 0 24 24">
   <rect x="2.5" y="4.5" width="19" height="15" rx="2.5" />
@@ -51,7 +51,7 @@ function renderCell(photo, images, captionBox) {
 function renderImage(photo, images) {
   if (!photo.hasImage) return html`<div class="placeholder">${PLACEHOLDER_ICON}${t('pdf.imageUnavailable')}</div>`;
   return html`
-    <img class="contained" src="${images.photos.get(photo.id)}" alt="" />
+    ${renderPhotoImage('contained', images.photos.get(photo.id))}
     ${trustHtml(escapeNonAscii(renderMarkupSvg(photo.markup, photo)))}
   `;
 }

@@ -1,13 +1,11 @@
-// Prints a snapshot in batches of whole pages and merges the batches into one PDF.
-import { ParseSpeeds, PDFDocument, PDFName } from 'pdf-lib';
+// Turns a snapshot into a PDF. The print engine lays out the pages around proxies, which the photos then replace.
+import { ParseSpeeds, PDFDocument } from 'pdf-lib';
 import { renderDataUri } from '../../reports/html/html.js';
 import { paginateReport } from '../../reports/paginateReport.js';
-import { renderPageHtml, renderReportHtml } from '../../reports/renderReportHtml.js';
-import { AppError } from '../errors.js';
 import { throwIfCancelled } from './cancellation.js';
-
-/** Android's WebView discards HTML above about 15.5 MB. */
-export const MAX_BATCH_BYTES = 8_000_000;
+import { embedJpeg } from './embedJpeg.js';
+import { printPages } from './printPages.js';
+import { createProxyDataUri, replaceProxies } from './proxyImages.js';
 
 const PDF_CREATOR = 'Workmark';
 
@@ -15,31 +13,41 @@ const PDF_CREATOR = 'Workmark';
  * @param images The result of `resolveReportImages`.
  * @returns {Promise<{ bytes: Uint8Array, pageCount: number }>}
  */
-export async function printReport(platform, { snapshot, images, signal, onProgress }) {
+export async function printReport(platform, { snapshot, images: { logoUri, urisByPhotoId }, signal, onProgress }) {
+  const { files } = platform;
   const pages = paginateReport(snapshot);
-  const pdf = await createPdf(snapshot);
-  const emitProgress = () =>
-    onProgress?.({ step: 'printing', completedCount: pdf.getPageCount(), totalCount: pages.length });
+  // The print engines cannot load file:// images.
+  const readDataUri = async (mimeType, uri) => renderDataUri(mimeType, await files.readBase64(uri));
+  const logo = logoUri && (await readDataUri('image/png', logoUri));
 
-  async function appendBatch(pageHtmls) {
-    const batchPdf = await printHtml(platform, renderReportHtml(snapshot, pageHtmls));
+  let pdf = await createPdf(snapshot);
+  const pdfImagesByPhotoId = new Map();
+  for (const [photoId, uri] of urisByPhotoId) {
     throwIfCancelled(signal);
-    const pageIndices = batchPdf
-      .getPageIndices()
-      .filter((index) => index < pageHtmls.length || !isPageBlank(batchPdf.getPage(index)));
-    if (pageIndices.length !== pageHtmls.length) {
-      const message = `page count mismatch: expected ${pageHtmls.length}, printed ${pageIndices.length}`;
-      throw new AppError('print_failed', message);
-    }
-    for (const page of await pdf.copyPages(batchPdf, pageIndices)) pdf.addPage(page);
-    emitProgress();
+    pdfImagesByPhotoId.set(photoId, await embedJpeg(pdf, await files.readBytes(uri)));
   }
 
-  // The next batch is rendered while the print engine works on the current one.
-  const batches = renderBatches(platform.files, { snapshot, pages, images, signal });
-  emitProgress();
-  let batch = await batches.next();
-  while (!batch.done) [, batch] = await Promise.all([appendBatch(batch.value), batches.next()]);
+  function printInto(targetPdf, getDataUri) {
+    async function getPageImages(page) {
+      const photos = new Map();
+      for (const photo of listPrintedPhotos(page)) {
+        const { width, height } = pdfImagesByPhotoId.get(photo.id);
+        photos.set(photo.id, { dataUri: await getDataUri(photo), widthPx: width, heightPx: height });
+      }
+      return { logo, photos };
+    }
+    return printPages(platform, { pdf: targetPdf, snapshot, pages, getPageImages, signal, onProgress });
+  }
+
+  await printInto(pdf, createProxyDataUri);
+  const isEveryProxyReplaced = pages.every((page, pageIndex) =>
+    replaceProxies(pdf.getPage(pageIndex), listPrintedPhotos(page), pdfImagesByPhotoId),
+  );
+  // No engine promises to keep a proxy's size. One that does not gets the photos themselves, which is slower.
+  if (!isEveryProxyReplaced) {
+    pdf = await createPdf(snapshot);
+    await printInto(pdf, (photo) => readDataUri('image/jpeg', urisByPhotoId.get(photo.id)));
+  }
 
   return {
     bytes: await pdf.save({ objectsPerTick: ParseSpeeds.Fast, useObjectStreams: false }),
@@ -47,22 +55,8 @@ export async function printReport(platform, { snapshot, images, signal, onProgre
   };
 }
 
-/** Yields arrays of page HTML, each of which makes a document of at most MAX_BATCH_BYTES. */
-async function* renderBatches(files, { snapshot, pages, images, signal }) {
-  // The HTML is ASCII, so its length is its byte count.
-  const emptyBatchBytes = renderReportHtml(snapshot, []).length;
-  let batch = { pageHtmls: [], byteCount: emptyBatchBytes };
-  for (const [pageIndex, page] of pages.entries()) {
-    throwIfCancelled(signal);
-    const pageHtml = renderPageHtml({ snapshot, pages, pageIndex, images: await readPageImages(files, page, images) });
-    if (batch.byteCount + pageHtml.length > MAX_BATCH_BYTES) {
-      yield batch.pageHtmls;
-      batch = { pageHtmls: [], byteCount: emptyBatchBytes };
-    }
-    batch.pageHtmls.push(pageHtml);
-    batch.byteCount += pageHtml.length;
-  }
-  yield batch.pageHtmls;
+function listPrintedPhotos(page) {
+  return page.photos.filter((photo) => photo.hasImage);
 }
 
 async function createPdf({ title, branding, generatedAt }) {
@@ -73,29 +67,4 @@ async function createPdf({ title, branding, generatedAt }) {
   pdf.setCreationDate(new Date(generatedAt));
   pdf.setLanguage('en-GB');
   return pdf;
-}
-
-async function printHtml({ printer, files }, html) {
-  const { uri } = await printer.printToFile(html);
-  try {
-    return await PDFDocument.load(await files.readBytes(uri), { parseSpeed: ParseSpeeds.Fast });
-  } finally {
-    await files.remove(uri);
-  }
-}
-
-// iOS can append a page that has neither text nor images.
-function isPageBlank(page) {
-  const resources = page.node.Resources();
-  return !resources?.has(PDFName.Font) && !resources?.has(PDFName.XObject);
-}
-
-// The print engines cannot load file:// images, so each image is inlined as a data URI.
-async function readPageImages(files, page, { logoUri, urisByPhotoId }) {
-  const photos = new Map();
-  for (const { id, hasImage } of page.photos) {
-    if (hasImage) photos.set(id, renderDataUri('image/jpeg', await files.readBase64(urisByPhotoId.get(id))));
-  }
-  const hasLogo = page.type === 'cover' && logoUri !== null;
-  return { photos, logo: hasLogo ? renderDataUri('image/png', await files.readBase64(logoUri)) : null };
 }
