@@ -228,7 +228,7 @@ export const scenarios = [
       await getButton(page, 'Try again').waitFor();
     },
   },
-  { name: 'report-list-versions', variants: ['phone', 'narrow'], run: startWithWaitingReports },
+  { name: 'report-list-versions', variants: ALL_VARIANTS, run: startWithWaitingReports },
   {
     name: 'report-list-out-of-date',
     async run({ device, page }) {

@@ -6,7 +6,9 @@ import { t } from '../../i18n/i18n.js';
 import { joinDetails } from '../../utils/format.js';
 import AppText from '../AppText.js';
 import Badge from '../Badge.js';
-import ListRow from '../ListRow.js';
+import Card from '../Card.js';
+import Icon from '../Icon.js';
+import IconTile from '../IconTile.js';
 
 function listBadges({ version, previousVersion, signedBy, pdfRemoteKey }, uploadState) {
   const badges = [{ label: t('reports.list.version', { version }) }];
@@ -29,21 +31,33 @@ export default function ReportRow({ report, showProject = false }) {
   const title = joinDetails([showProject && reference, report.title]);
   const badges = listBadges(report, uploadState);
   return (
-    <ListRow
-      icon="document-text-outline"
-      title={title}
-      subtitle={origin}
+    <Card
       accessibilityLabel={[title, ...badges.map((badge) => badge.label), origin, contents].join(', ')}
       onPress={() => navigation.navigate('ReportPreview', { reportId: report.id })}
+      className="gap-3 p-3"
     >
-      <AppText variant="meta" tone="secondary">
-        {contents}
-      </AppText>
-      <View className="mt-1.5 flex-row flex-wrap gap-1.5">
-        {badges.map((badge) => (
-          <Badge key={badge.label} {...badge} />
-        ))}
+      <View className="flex-row items-center gap-3">
+        <IconTile icon="document-text-outline" />
+        <View className="flex-1 gap-px">
+          <AppText variant="rowTitle" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="meta" tone="secondary">
+            {contents}
+          </AppText>
+        </View>
+        <Icon name="chevron-forward" size={18} />
       </View>
-    </ListRow>
+      <View className="gap-2 border-t border-border pt-3">
+        <View className="flex-row flex-wrap gap-1.5">
+          {badges.map((badge) => (
+            <Badge key={badge.label} {...badge} />
+          ))}
+        </View>
+        <AppText variant="meta" tone="secondary">
+          {origin}
+        </AppText>
+      </View>
+    </Card>
   );
 }
