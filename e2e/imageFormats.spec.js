@@ -1,11 +1,11 @@
 import sharp from 'sharp';
 import { openSettingsRow } from './support/accountSteps.js';
 import { getButton } from './support/controls.js';
+import { PROJECT_TITLE } from './support/createCompany.js';
 import { expect, test } from './support/fixtures.js';
 import { createLogoFile, readHeicFile } from './support/imageFiles.js';
 import { importFiles } from './support/projectSteps.js';
 
-const PROJECT_TITLE = 'Boiler service';
 const MIN_WHITE_CHANNEL_VALUE = 250;
 
 /** Resolves to the original that the server received, as a sharp image. */

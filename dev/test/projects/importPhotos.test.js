@@ -178,12 +178,12 @@ describe('importing an image with an alpha channel', () => {
     expect(await readFirstPixel(photos[0])).toEqual(matchColour([255, 127, 127]));
   });
 
-  it('reduces a transparent image to 2,000 px', async () => {
+  it('reduces a transparent image to 1,600 px', async () => {
     const bytes = await createRedImage(0, { width: 4000, height: 400 }).png().toBuffer();
 
     const { photos } = await importFiles({ 'plan.png': bytes });
 
-    expect(photos[0].capture).toMatchObject({ widthPx: 2000, heightPx: 200 });
+    expect(photos[0].capture).toMatchObject({ widthPx: 1600, heightPx: 160 });
   });
 
   it('keeps the size of an image whose pixels are all opaque', async () => {

@@ -2,18 +2,18 @@
 // background, so a transparent image is composited on white here, in JavaScript.
 import UPNG from '@pdf-lib/upng';
 import { AppError, rethrowDecodeError } from '../errors.js';
+import { encodeUncompressedPng } from './encodeUncompressedPng.js';
 
 const JPEG_QUALITY = 0.9;
 const PROBE_EDGE_PX = 256;
-// Bounds the time for which compositing blocks the JavaScript thread.
-const MAX_COMPOSITE_EDGE_PX = 2000;
+// Bounds the time for which compositing blocks the JavaScript thread, and exceeds the size that reports print.
+const MAX_COMPOSITE_EDGE_PX = 1600;
 
 const RGBA_BYTE_COUNT = 4;
 const ALPHA_OFFSET = 3;
 const MAX_CHANNEL_VALUE = 255;
 // Allows for rounding in the native resampler.
 const MIN_OPAQUE_ALPHA = 250;
-const LOSSLESS_COLOUR_COUNT = 0;
 
 // JPEG's EOI marker and the type of PNG's IEND chunk.
 const END_MARKERS = { jpeg: [0xff, 0xd9], png: [0x49, 0x45, 0x4e, 0x44] };
@@ -25,11 +25,10 @@ export async function convertToJpeg(platform, uri) {
   if (!hasTransparency(probe)) return writeJpeg(platform, uri);
 
   const { crypto, files } = platform;
-  const { pixels, widthPx, heightPx } = await readPixels(platform, uri, MAX_COMPOSITE_EDGE_PX);
-  compositeOnWhite(pixels);
+  const image = await readPixels(platform, uri, MAX_COMPOSITE_EDGE_PX);
+  compositeOnWhite(image.pixels);
   const compositeUri = files.getCacheUri(`${crypto.createUuid()}.png`);
-  const pngBuffer = UPNG.encode([pixels.buffer], widthPx, heightPx, LOSSLESS_COLOUR_COUNT);
-  await files.writeBytes(compositeUri, new Uint8Array(pngBuffer));
+  await files.writeBytes(compositeUri, encodeUncompressedPng(image));
   try {
     return await writeJpeg(platform, compositeUri);
   } finally {
