@@ -1,8 +1,11 @@
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
+import { files } from '../../src/platform/files.js';
 import { images } from '../../src/platform/images.js';
 import { createFakeImageManipulator } from './support/createFakeImageManipulator.js';
 
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
+jest.mock('../../src/platform/files.js', () => ({ files: { readBytes: jest.fn(), remove: jest.fn() } }));
 
 const SIZES_BY_URI = {
   'file:///landscape.jpg': { width: 4000, height: 3000 },
@@ -53,4 +56,24 @@ it('holds one context and one image at a time under concurrent calls', async () 
   await Promise.all([images.resize(RENDITION), images.resize(RENDITION), images.getSize(RENDITION.uri)]);
 
   expect(manipulator.getPeakObjectCount()).toBe(2);
+});
+
+describe.each([
+  ['jpeg', Uint8Array.of(0xff, 0xd8, 0x00, 0xff, 0xd9)],
+  ['png', Uint8Array.of(0x89, 0x50, 0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82)],
+])('a %s saved on Android', (format, completeBytes) => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+  afterEach(() => jest.restoreAllMocks());
+
+  it('resolves when the file is complete', async () => {
+    files.readBytes.mockResolvedValue(completeBytes);
+
+    expect(await images.resize({ ...RENDITION, format })).toMatchObject({ widthPx: 720 });
+  });
+
+  it('rejects with ENOSPC when the file is truncated', async () => {
+    files.readBytes.mockResolvedValue(completeBytes.subarray(0, -1));
+
+    await expect(images.resize({ ...RENDITION, format })).rejects.toThrow('ENOSPC');
+  });
 });

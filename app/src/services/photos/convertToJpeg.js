@@ -1,7 +1,7 @@
 // Converts an image of any format to a JPEG. JPEG has no alpha channel and the native image library cannot fill a
 // background, so a transparent image is composited on white here, in JavaScript.
 import UPNG from '@pdf-lib/upng';
-import { AppError, rethrowDecodeError } from '../errors.js';
+import { rethrowDecodeError } from '../errors.js';
 import { encodeUncompressedPng } from './encodeUncompressedPng.js';
 
 const JPEG_QUALITY = 0.9;
@@ -14,10 +14,6 @@ const ALPHA_OFFSET = 3;
 const MAX_CHANNEL_VALUE = 255;
 // Allows for rounding in the native resampler.
 const MIN_OPAQUE_ALPHA = 250;
-
-// JPEG's EOI marker and the type of PNG's IEND chunk.
-const END_MARKERS = { jpeg: [0xff, 0xd9], png: [0x49, 0x45, 0x4e, 0x44] };
-const END_MARKER_SEARCH_BYTES = 64;
 
 /** Resolves to `{ uri, widthPx, heightPx }` of a new file in the cache. An opaque image keeps its size. */
 export async function convertToJpeg(platform, uri) {
@@ -36,10 +32,8 @@ export async function convertToJpeg(platform, uri) {
   }
 }
 
-async function writeJpeg({ files, images }, uri) {
-  const jpeg = await images.resize({ uri, format: 'jpeg', quality: JPEG_QUALITY }).catch(rethrowDecodeError);
-  requireEndMarker(await files.readBytes(jpeg.uri), 'jpeg');
-  return jpeg;
+function writeJpeg({ images }, uri) {
+  return images.resize({ uri, format: 'jpeg', quality: JPEG_QUALITY }).catch(rethrowDecodeError);
 }
 
 /** Resolves to `{ pixels, widthPx, heightPx }`, where `pixels` is 8-bit RGBA. */
@@ -47,19 +41,9 @@ async function readPixels({ files, images }, uri, maxEdgePx) {
   const pngFile = await images.resize({ uri, maxEdgePx, format: 'png' }).catch(rethrowDecodeError);
   const bytes = await files.readBytes(pngFile.uri);
   await files.remove(pngFile.uri);
-  requireEndMarker(bytes, 'png');
   const png = UPNG.decode(bytes);
   const [frameBuffer] = UPNG.toRGBA8(png);
   return { pixels: new Uint8Array(frameBuffer), widthPx: png.width, heightPx: png.height };
-}
-
-// On Android the image library ignores a failed write, so a full disk leaves a truncated file and no error.
-function requireEndMarker(bytes, format) {
-  const tail = bytes.subarray(-END_MARKER_SEARCH_BYTES);
-  const isMarkerAt = (startIndex) => END_MARKERS[format].every((byte, offset) => tail[startIndex + offset] === byte);
-  if (!tail.some((_byte, index) => isMarkerAt(index))) {
-    throw new AppError('disk_full', `${format} output of ${bytes.length} bytes has no end marker`);
-  }
 }
 
 function hasTransparency({ pixels, widthPx, heightPx }) {
