@@ -67,6 +67,23 @@ it('passes the chosen flash mode to the camera', async () => {
   expect(screen.getByTestId('camera-view')).toHaveProp('flash', 'on');
 });
 
+it('zooms the camera in by one step on Zoom in', async () => {
+  await renderCamera();
+
+  await pressButton('Zoom in');
+
+  expect(screen.getByTestId('camera-view')).toHaveProp('zoom', 0.125);
+});
+
+it('zooms the camera out by one step on Zoom out', async () => {
+  await renderCamera();
+  await pressButton('Zoom in');
+
+  await pressButton('Zoom out');
+
+  expect(screen.getByTestId('camera-view')).toHaveProp('zoom', 0);
+});
+
 it('enables the shutter after a failed camera is restarted', async () => {
   await renderCamera();
   fireEvent(await screen.findByTestId('camera-view'), 'error', new Error('camera is in use'));

@@ -49,7 +49,7 @@ export const scenarios = [
       await getButton(page, 'Flash off').click();
       await page.getByRole('switch', { name: 'Torch' }).click();
       await pinchOut(page.getByTestId('viewfinder'));
-      await getButton(page, 'Reset zoom').waitFor();
+      await getButton(page, 'Zoom out').waitFor();
     },
   },
   createSwitchScenario({

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import OverlayLabel from '../../components/photos/OverlayLabel.js';
+import { useToastClearance } from '../../components/useToastClearance.js';
 import { useActor } from '../../hooks/useActor.js';
 import { useBottomOffsets } from '../../hooks/useBottomOffsets.js';
 import { useCaptionDrafts } from '../../hooks/useCaptionDrafts.js';
@@ -31,6 +32,7 @@ export default function CaptureView({ projectId, beforePhotoId, photos }) {
   const { haptics } = usePlatform();
   const { isLandscape } = useLayout();
   const { aboveHomeBar } = useBottomOffsets();
+  const handleControlsLayout = useToastClearance({ bottomOffset: aboveHomeBar, isEnabled: !isLandscape });
   const { userId } = useActor();
   const project = useRecords((state) => state.projects.get(projectId));
   const captureLocation = useCaptureLocation();
@@ -93,15 +95,17 @@ export default function CaptureView({ projectId, beforePhotoId, photos }) {
           <FailureNotices session={session} />
         </View>
       </Viewfinder>
-      <StageSelector stage={stage} onStageChange={setStage} />
-      <CameraControls
-        isShutterEnabled={cameraStatus === 'ready' && !session.isClosing}
-        isCaptionEnabled={shots.length > 0 && session.pendingCount === 0}
-        isClosing={session.isClosing}
-        onShutterPress={handleShutterPress}
-        onCaptionPress={() => setCaptionPhoto(shots[0])}
-        onDonePress={() => navigation.goBack()}
-      />
+      <View className={isLandscape ? 'flex-row' : 'flex-col'} onLayout={handleControlsLayout}>
+        <StageSelector stage={stage} onStageChange={setStage} />
+        <CameraControls
+          isShutterEnabled={cameraStatus === 'ready' && !session.isClosing}
+          isCaptionEnabled={shots.length > 0 && session.pendingCount === 0}
+          isClosing={session.isClosing}
+          onShutterPress={handleShutterPress}
+          onCaptionPress={() => setCaptionPhoto(shots[0])}
+          onDonePress={() => navigation.goBack()}
+        />
+      </View>
       {captionPhoto && <ShotCaptionSheet photo={captionPhoto} drafts={captions.drafts} onClose={handleCaptionClose} />}
     </View>
   );

@@ -5,10 +5,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import ErrorState from '../../components/ErrorState.js';
 import AspectFrame from '../../components/photos/AspectFrame.js';
-import OverlayButton from '../../components/photos/OverlayButton.js';
 import ScrollColumn from '../../components/ScrollColumn.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePlatform } from '../../hooks/usePlatform.js';
+import ZoomButtons from './ZoomButtons.js';
 
 // Doubling the distance between the fingers adds this much of the camera's 0–1 zoom range.
 const ZOOM_PER_DOUBLING = 0.2;
@@ -79,14 +79,7 @@ export default function Viewfinder({ ref, flash, isTorchOn, status, onStatusChan
             <View testID="viewfinder" collapsable={false} style={StyleSheet.absoluteFill} />
           </GestureDetector>
           {children}
-          {zoom > 0 && (
-            <OverlayButton
-              icon="search"
-              label={t('camera.resetZoom')}
-              onPress={() => setZoom(0)}
-              className="absolute bottom-[88px] right-3"
-            />
-          )}
+          <ZoomButtons zoom={zoom} onZoomChange={setZoom} />
         </View>
       )}
     </AspectFrame>

@@ -28,7 +28,7 @@ export default function FailureNotices({ session }) {
 
   return (
     <>
-      {isStorageLow && (
+      {isStorageLow && unsavedCount === 0 && (
         <OverlayLabel
           role="alert"
           icon="warning"
