@@ -104,6 +104,17 @@ it('moves the compare divider with a screen reader action', async () => {
   expect(slider).toHaveAccessibilityValue({ now: 60 });
 });
 
+it('shows both photos of a pair in the side-by-side view', async () => {
+  await device.capturePhoto(params.projectId, { stage: 'after', beforePhotoId: params.photoId });
+  await renderPhoto();
+  await pressButton(/^Compare before and after/);
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Side by side' }));
+
+  expect(await screen.findByRole('img', { name: 'Before' })).toBeOnTheScreen();
+  expect(await screen.findByRole('img', { name: 'After' })).toBeOnTheScreen();
+});
+
 it('shows the small rendition offline when the large one was never downloaded', async () => {
   await device.syncAll();
   const colleague = await createMemberDevice(device);

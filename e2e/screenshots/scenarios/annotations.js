@@ -18,6 +18,12 @@ async function startInMarkup(device, markup) {
   await device.page.getByRole('img', { name: 'Drawing area' }).waitFor();
 }
 
+async function startInCompare(device) {
+  await startInPhoto(device, { isPaired: true });
+  await device.page.getByRole('button', { name: /^Compare before and after/ }).click();
+  await expect(device.page.getByRole('slider').locator('img')).toHaveCount(2);
+}
+
 export const scenarios = [
   { name: 'markup-main', variants: ALL_VARIANTS, run: ({ device }) => startInMarkup(device, MARKUP) },
   { name: 'markup-empty', run: ({ device }) => startInMarkup(device, null) },
@@ -48,13 +54,14 @@ export const scenarios = [
       await page.getByText('Undo one to add another').waitFor();
     },
   },
+  { name: 'compare-main', variants: ALL_VARIANTS, run: ({ device }) => startInCompare(device) },
   {
-    name: 'compare-main',
-    variants: ALL_VARIANTS,
+    name: 'compare-side-by-side',
+    variants: ['phone', 'tablet'],
     async run({ device, page }) {
-      await startInPhoto(device, { isPaired: true });
-      await page.getByRole('button', { name: /^Compare before and after/ }).click();
-      await expect(page.getByRole('slider').locator('img')).toHaveCount(2);
+      await startInCompare(device);
+      await page.getByRole('radio', { name: 'Side by side' }).click();
+      await page.getByRole('img', { name: 'After', exact: true }).locator('img').waitFor();
     },
   },
   {

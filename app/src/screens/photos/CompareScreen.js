@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Badge from '../../components/Badge.js';
 import Card from '../../components/Card.js';
+import Chip from '../../components/Chip.js';
 import IconButton from '../../components/IconButton.js';
 import DarkScreen from '../../components/photos/DarkScreen.js';
 import PhotoFrame from '../../components/photos/PhotoFrame.js';
@@ -15,12 +17,34 @@ import { useProjectPhotos } from '../../hooks/useProjectPhotos.js';
 import { useUndoableCommit } from '../../hooks/useUndoableCommit.js';
 import { buildUnpairing } from '../../services/photos/pairing.js';
 import { formatDateTime, getCaptureDate } from '../../utils/format.js';
+import CompareSideBySide from './CompareSideBySide.js';
 import CompareSlider from './CompareSlider.js';
 import PhotoFallback from './PhotoFallback.js';
+import { restrictLineBreaks } from './restrictLineBreaks.js';
+
+const VIEW_ICONS = { slider: 'swap-horizontal', sideBySide: 'albums-outline' };
+
+function ViewSelector({ view, onViewChange }) {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('photos.pairs.viewGroup')} className="flex-row justify-center gap-2 pt-3">
+      {Object.entries(VIEW_ICONS).map(([name, icon]) => (
+        <Chip
+          key={name}
+          role="radio"
+          icon={icon}
+          label={t(`photos.pairs.views.${name}`)}
+          isSelected={name === view}
+          onPress={() => onViewChange(name)}
+        />
+      ))}
+    </View>
+  );
+}
 
 function PhotoSummary({ photo: { annotation, capture } }) {
   const { t } = useTranslation();
-  const time = formatDateTime(getCaptureDate(capture));
+  const time = restrictLineBreaks(formatDateTime(getCaptureDate(capture)));
   return (
     <Card className="flex-1 gap-1.5 p-3">
       <Badge tone={annotation.stage} label={t(`common.stages.${annotation.stage}`)} className="self-start" />
@@ -37,7 +61,7 @@ function PhotoSummary({ photo: { annotation, capture } }) {
 }
 
 /** The slider takes every touch, so until both images are ready this shows a placeholder with its Try again. */
-function Comparison({ before, after }) {
+function Comparison({ before, after, view }) {
   const images = [useLargePhotoUri(before), useLargePhotoUri(after)];
   const missingImage = images.find(({ status }) => status !== 'ready');
   const reloadImages = () => images.forEach(({ reload }) => reload());
@@ -49,6 +73,7 @@ function Comparison({ before, after }) {
       </View>
     );
   }
+  if (view === 'sideBySide') return <CompareSideBySide before={before} after={after} />;
   return <PhotoFrame photo={after}>{(size) => <CompareSlider before={before} after={after} size={size} />}</PhotoFrame>;
 }
 
@@ -59,6 +84,7 @@ export default function CompareScreen({ navigation, route }) {
   const { runAction } = useAsyncAction();
   const commitWithUndo = useUndoableCommit();
   const { status, photos, reload } = useProjectPhotos(projectId);
+  const [view, setView] = useState('slider');
   const before = photos.find(({ id }) => id === beforePhotoId);
   const after = photos.find(({ id }) => id === afterPhotoId);
   const title = t('photos.pairs.compareTitle');
@@ -73,7 +99,7 @@ export default function CompareScreen({ navigation, route }) {
     <DarkScreen>
       <ScreenHeader
         title={title}
-        subtitle={t('photos.pairs.sliderHint')}
+        subtitle={view === 'slider' && t('photos.pairs.sliderHint')}
         right={
           <IconButton
             icon="unlink-outline"
@@ -82,7 +108,8 @@ export default function CompareScreen({ navigation, route }) {
           />
         }
       />
-      <Comparison before={before} after={after} />
+      <Comparison before={before} after={after} view={view} />
+      <ViewSelector view={view} onViewChange={setView} />
       <View
         className="w-full max-w-form flex-row gap-2 self-center px-gutter pt-3"
         style={{ paddingBottom: aboveHomeBar }}

@@ -3,6 +3,7 @@ import { hasLocation, isClockInaccurate, isLocationApproximate } from '@workmark
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { t } from '../../../i18n/i18n.js';
 import { formatCaptureTime, formatCoordinates, joinDetails } from '../../../utils/format.js';
+import { restrictLineBreaks } from '../restrictLineBreaks.js';
 
 const LABEL_KEYS = {
   camera: { time: 'taken', author: 'takenBy', project: 'takenIn' },
@@ -46,7 +47,8 @@ export function formatHash(sha256) {
 function describeLocation(capture) {
   if (!hasLocation(capture)) return t(`photos.capture.noLocation.${capture.locationStatus}`);
   const coordinates = formatCoordinates(capture);
-  return isLocationApproximate(capture) ? t('photos.capture.approximate', { coordinates }) : coordinates;
+  if (!isLocationApproximate(capture)) return coordinates;
+  return restrictLineBreaks(t('photos.capture.approximate', { coordinates }));
 }
 
 function describeProject(project) {
