@@ -1,8 +1,8 @@
 import { canDeletePhoto, LIMITS } from '@workmark/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import AppText from '../../components/AppText.js';
 import Badge from '../../components/Badge.js';
+import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import EmptyState from '../../components/EmptyState.js';
 import ListRow from '../../components/ListRow.js';
@@ -28,7 +28,7 @@ const URGENT_DAY_COUNT = 3;
 
 const LIST_SKELETON = (
   <>
-    <Skeleton className="my-2 h-4 w-3/4 rounded-full" />
+    <Skeleton className="h-[68px] rounded-card" />
     <Skeleton className="h-24 rounded-card" />
     <Skeleton className="h-24 rounded-card" />
     <Skeleton className="h-24 rounded-card" />
@@ -56,7 +56,7 @@ function DeletedPhotoRow({ photo, remainingDayCount }) {
       subtitle={canRestore ? authorName : t('photos.deleted.askToRestore', { name: authorName })}
       className="mb-2"
     >
-      <View className="-mb-2.5 -mt-1.5 min-h-11 flex-row flex-wrap items-center justify-between">
+      <View className="mt-1.5 flex-row flex-wrap items-center justify-between">
         <Badge
           icon="time-outline"
           tone={remainingDayCount <= URGENT_DAY_COUNT ? 'danger' : 'neutral'}
@@ -68,7 +68,7 @@ function DeletedPhotoRow({ photo, remainingDayCount }) {
             label={t('photos.deleted.restore')}
             accessibilityLabel={t('photos.deleted.restoreLabel', { title })}
             onPress={() => runAction(restorePhoto)}
-            className="px-1"
+            className="-my-2.5 px-1"
           />
         )}
       </View>
@@ -107,11 +107,7 @@ export default function RecentlyDeletedScreen({ navigation, route }) {
             data={entries}
             keyExtractor={({ photo }) => photo.id}
             renderItem={({ item }) => <DeletedPhotoRow {...item} />}
-            ListHeaderComponent={
-              <AppText variant="small" tone="secondary" className="pb-3">
-                {explanation}
-              </AppText>
-            }
+            ListHeaderComponent={<Banner tone="neutral" icon="time-outline" message={explanation} className="mb-3" />}
             contentContainerStyle={{ paddingHorizontal: LAYOUT.gutter, paddingBottom: aboveHomeBar }}
           />
         </View>
