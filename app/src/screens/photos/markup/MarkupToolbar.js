@@ -4,6 +4,7 @@ import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
 import Icon from '../../../components/Icon.js';
 import IconButton from '../../../components/IconButton.js';
+import { useToastClearance } from '../../../components/useToastClearance.js';
 import { useBottomOffsets } from '../../../hooks/useBottomOffsets.js';
 import { MARKUP_COLOURS } from '../../../markup/shapes.js';
 
@@ -45,8 +46,13 @@ function ToolTile({ label, icon, isSelected, onPress }) {
 export default function MarkupToolbar({ editor, tool, onToolChange, colour, onColourChange, isSaving, onSave }) {
   const { t } = useTranslation();
   const { aboveHomeBar } = useBottomOffsets();
+  const handleLayout = useToastClearance();
   return (
-    <View className="w-full max-w-form gap-3 self-center px-gutter pt-3" style={{ paddingBottom: aboveHomeBar }}>
+    <View
+      className="w-full max-w-form gap-3 self-center px-gutter pt-3"
+      style={{ paddingBottom: aboveHomeBar }}
+      onLayout={handleLayout}
+    >
       <View role="radiogroup" aria-label={t('markup.colourGroup')} className="flex-row justify-center gap-3">
         {Object.entries(MARKUP_COLOURS).map(([name, value]) => (
           <ColourSwatch
