@@ -17,7 +17,7 @@ function Rendition({
   return (
     <View
       aria-busy={status === 'loading'}
-      className="items-center justify-center overflow-hidden bg-fill"
+      className={`items-center justify-center overflow-hidden ${isDetailed ? 'bg-fill' : 'bg-tile'}`}
       style={style}
     >
       {status === 'ready' ? (

@@ -12,7 +12,7 @@ export default function PhotoPlaceholder({ status, isDetailed, onRetry }) {
   const { t } = useTranslation();
   const { colours } = useTheme();
   if (status === 'loading') {
-    return isDetailed && <ActivityIndicator aria-label={t('common.loading')} color={colours.muted} />;
+    return isDetailed && <ActivityIndicator size="large" aria-label={t('common.loading')} color={colours.muted} />;
   }
   if (!isDetailed) return <Icon name={PLACEHOLDER_ICONS[status]} size={24} tone="muted" />;
   return (

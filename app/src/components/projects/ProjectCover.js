@@ -9,7 +9,7 @@ export default function ProjectCover({ projectId, size }) {
   return (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden rounded-thumbnail bg-fill"
+      className="items-center justify-center overflow-hidden rounded-thumbnail bg-tile"
       style={{ width: size, height: size }}
     >
       {cover ? <PhotoImage photo={cover} /> : <Icon name="camera-outline" size={24} tone="muted" />}

@@ -29,7 +29,7 @@ function ThumbnailStrip({ photos }) {
 function Slot({ children }) {
   return (
     <View className="w-1/5 px-[3px]">
-      <View className="aspect-square items-center justify-center overflow-hidden rounded-thumbnail bg-fill">
+      <View className="aspect-square items-center justify-center overflow-hidden rounded-thumbnail bg-tile">
         {children}
       </View>
     </View>
