@@ -1,13 +1,11 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
+import { isImageComplete } from '../services/files/isImageComplete.js';
 import { files } from './files.js';
 
 // A decoded 12 MP photo takes about 48 MB, so only one is in memory at a time.
 const runExclusively = pLimit(1);
-
-// JPEG's EOI marker, and the type and checksum of PNG's IEND chunk.
-const END_MARKERS = { jpeg: [0xff, 0xd9], png: [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82] };
 
 /** Calls `callback` with a native shared object, then frees its memory without waiting for garbage collection. */
 async function withSharedObject(sharedObject, callback) {
@@ -28,11 +26,9 @@ async function measureImage(context) {
 
 // On Android `saveAsync` ignores a failed write, so a full disk leaves a truncated file and no error.
 async function requireCompleteFile(uri, format) {
-  const bytes = await files.readBytes(uri);
-  const endMarker = END_MARKERS[format];
-  if (endMarker.every((byte, index) => bytes[bytes.length - endMarker.length + index] === byte)) return;
+  if (await isImageComplete(files, uri, format)) return;
   await files.remove(uri);
-  throw new Error(`ENOSPC: ${uri} ends after ${bytes.length} bytes without the ${format} end marker`);
+  throw new Error(`ENOSPC: ${uri} ends without the ${format} end marker`);
 }
 
 function resize({ uri, maxEdgePx = Infinity, format, quality = 1 }) {

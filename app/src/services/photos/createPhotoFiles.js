@@ -93,13 +93,15 @@ export function createPhotoFiles({ platform: { files, images }, api, paths }) {
     ignoreFailure(getLocalImageUri(photoId, 'small'));
   }
 
+  async function removeImage(photoId, size) {
+    const uri = paths.getPhotoUri(photoId, size);
+    await files.remove(uri);
+    existingUris.delete(uri);
+  }
+
   async function removePurgedImages(photos) {
     for (const photo of photos.filter(isPhotoPurged)) {
-      for (const size of ['original', 'large', 'small']) {
-        const uri = paths.getPhotoUri(photo.id, size);
-        existingUris.delete(uri);
-        await files.remove(uri);
-      }
+      for (const size of ['original', 'large', 'small']) await removeImage(photo.id, size);
     }
   }
 
@@ -114,6 +116,7 @@ export function createPhotoFiles({ platform: { files, images }, api, paths }) {
     subscribe,
     prefetchImages,
     createRenditionsInBackground,
+    removeImage,
     removePurgedImages,
     waitUntilIdle,
     clearUriCache: () => existingUris.clear(),

@@ -1,6 +1,7 @@
 // Finds the rendition that each photo of a report prints from, making or downloading it where needed.
 import pLimit from 'p-limit';
 import { getErrorCode, isConnectionError } from '../errors.js';
+import { isImageComplete } from '../files/isImageComplete.js';
 import { throwIfCancelled } from './cancellation.js';
 
 /** The size up to which a PDF is taken to fit in an e-mail. */
@@ -26,10 +27,17 @@ export async function resolveReportImages(
   // Shared by both passes of 'auto', so that the progress never runs backwards.
   let completedCount = 0;
 
+  function getRenditionUri(photo, size) {
+    return isServerReachable ? photoFiles.getImageUri(photo, size) : photoFiles.getLocalImageUri(photo.id, size);
+  }
+
   async function findUri(photo, size) {
     try {
-      if (isServerReachable) return await photoFiles.getImageUri(photo, size);
-      return await photoFiles.getLocalImageUri(photo.id, size);
+      const uri = await getRenditionUri(photo, size);
+      if (!uri || (await isImageComplete(files, uri, 'jpeg'))) return uri;
+      // A power failure can leave a rendition empty or truncated, and the PDF embeds its bytes without decoding them.
+      await photoFiles.removeImage(photo.id, size);
+      return await getRenditionUri(photo, size);
     } catch (error) {
       if (getErrorCode(error) === 'disk_full') throw error;
       // After one connection failure, the remaining photos must not each wait for their own timeout.
