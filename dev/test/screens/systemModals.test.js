@@ -16,6 +16,7 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 const ANIMATION_TIMEOUT_MS = 1000;
+const LINK_SHARE_TIMEOUT_MS = 20_000;
 
 let nativeCall;
 
@@ -65,4 +66,14 @@ describe.each([
 
     expect(screen.getByText('Import result')).toBeOnTheScreen();
   });
+});
+
+it('shows a sheet after the timeout when the native call that shares a link never settles', async () => {
+  sharing.shareLink({ url: 'https://workmark.example/r/1', message: 'Report' });
+  render(<Sheet isVisible title="Import result" onClose={jest.fn()} />);
+
+  await act(() => jest.advanceTimersByTimeAsync(LINK_SHARE_TIMEOUT_MS));
+  await finishAnimations();
+
+  expect(screen.getByText('Import result')).toBeOnTheScreen();
 });
