@@ -9,10 +9,14 @@ import { useLayout } from '../../../hooks/useLayout.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { useWorkspaceServices } from '../../../hooks/useWorkspaceServices.js';
 
-/** Wraps on a tablet. On a phone it is one row that opens scrolled to the selected stage. */
+// Below this width a single row ends on a whole chip, with no sign that it scrolls.
+const MIN_SCROLLING_WIDTH = 360;
+
+/** Wraps on a tablet or a narrow phone. Otherwise it is one row that opens scrolled to the selected stage. */
 function StageChips({ stage, onStageChange }) {
   const { t } = useTranslation();
   const { isTablet, width } = useLayout();
+  const isNarrow = width < MIN_SCROLLING_WIDTH;
   const scrollRef = useRef(null);
 
   function centreChip({ nativeEvent: { layout } }) {
@@ -25,13 +29,14 @@ function StageChips({ stage, onStageChange }) {
       role="radio"
       label={t(`common.stages.${option}`)}
       isSelected={option === stage}
+      isStretched={isNarrow}
       onPress={() => onStageChange(option)}
       onLayout={option === stage ? centreChip : undefined}
     />
   ));
   return (
     <View role="radiogroup" aria-label={t('photos.stage')} className="-mx-gutter">
-      {isTablet ? (
+      {isTablet || isNarrow ? (
         <View className="flex-row flex-wrap gap-x-2 px-gutter">{chips}</View>
       ) : (
         <ScrollView
