@@ -71,7 +71,10 @@ export const scenarios = [
     name: 'links-loading',
     async run({ device, page }) {
       await startWithReport(device);
-      await device.setFaults({ delayMs: 20_000 });
+      await page.evaluate(() => {
+        const { reportLinks } = window.preview.services.session.state.getState().workspaceServices;
+        reportLinks.listLinks = () => new Promise(() => {});
+      });
       await openLinks(page);
     },
   },

@@ -63,7 +63,11 @@ export default function ReportLinksScreen({ route }) {
           action={{ label: t('common.tryAgain'), onPress: reload }}
         />
       )}
-      {!links && !error && <Skeleton className="h-[92px] rounded-card" />}
+      {!links && !error && (
+        <Section title={t('sharing.links.listTitle')}>
+          <Skeleton className="h-[92px] rounded-card" />
+        </Section>
+      )}
       {links && (
         <Section title={t('sharing.links.listTitle')}>
           {links.length === 0 && <EmptySection icon="eye-outline" message={t('sharing.links.empty')} />}

@@ -1,5 +1,6 @@
 import { getLinkStatus } from '@workmark/domain';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Badge from '../../../components/Badge.js';
 import Button from '../../../components/Button.js';
 import ListRow from '../../../components/ListRow.js';
@@ -45,14 +46,20 @@ export default function LinkRow({ link, onRevoked }) {
     <ListRow
       title={t('sharing.links.created', { time: formatRelativeTime(link.createdAt, nowMs) })}
       subtitle={joinDetails([authorName, statusText])}
-      right={
-        status === 'active' && (
-          <Button variant="link" label={t('sharing.links.revoke')} isLoading={isRunning} onPress={handleRevoke} />
-        )
-      }
       className="px-4"
     >
-      <Badge {...badge} className="mt-1.5 self-start" />
+      <View className="mt-1.5 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Badge {...badge} />
+        {status === 'active' && (
+          <Button
+            variant="link"
+            label={t('sharing.links.revoke')}
+            isLoading={isRunning}
+            onPress={handleRevoke}
+            className="-my-2.5"
+          />
+        )}
+      </View>
     </ListRow>
   );
 }
