@@ -34,11 +34,13 @@ function EvidenceExport({ projectId }) {
             title={t('sharing.export.photos', { count: photoCount })}
             subtitle={t('sharing.export.photosDescription')}
           />
-          <ListRow
-            icon="document-text-outline"
-            title={t('sharing.export.reports', { count: reportCount })}
-            subtitle={t('sharing.export.reportsDescription')}
-          />
+          {reportCount > 0 && (
+            <ListRow
+              icon="document-text-outline"
+              title={t('sharing.export.reports', { count: reportCount })}
+              subtitle={t('sharing.export.reportsDescription')}
+            />
+          )}
           <ListRow
             icon="finger-print-outline"
             title={t('sharing.export.details')}
