@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildCapture, buildReportFields } from '@workmark/domain/test/factories.js';
+import { getScenePath } from '../../../dev/src/scenes/renderScenes.js';
 import { getButton, waitForText } from '../../support/controls.js';
 import { expect } from '../../support/fixtures.js';
 import { fillSignOff, generateReport, openBuilder, stallPrinter } from '../../support/reportSteps.js';
@@ -8,7 +9,15 @@ import { createLoadScenarios, stallDownloads } from '../loadStates.js';
 import { BRANDING } from '../projectSeeds.js';
 import { ALL_VARIANTS } from '../variants.js';
 
-const PHOTOS = ['before', 'before', 'before', 'defect', 'during', 'after', 'after'].map((stage) => ({ stage }));
+const PHOTOS = [
+  { stage: 'before', imagePath: await getScenePath('consumer-unit-before') },
+  { stage: 'before', imagePath: await getScenePath('cracked-wall-before') },
+  { stage: 'before', imagePath: await getScenePath('boiler-before') },
+  { stage: 'defect', imagePath: await getScenePath('kitchen-socket-before') },
+  { stage: 'during', imagePath: await getScenePath('cracked-wall-after') },
+  { stage: 'after', imagePath: await getScenePath('consumer-unit-after') },
+  { stage: 'after', imagePath: await getScenePath('kitchen-socket-after') },
+];
 
 async function startInBuilder(device, photos = PHOTOS) {
   const company = await device.startSignedIn({ branding: BRANDING, projects: [{ photos }] });

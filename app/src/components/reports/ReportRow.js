@@ -48,13 +48,13 @@ export default function ReportRow({ report, showProject = false }) {
         </View>
         <Icon name="chevron-forward" size={18} />
       </View>
-      <View className="gap-2 border-t border-border pt-3">
-        <View className="flex-row flex-wrap gap-1.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-2 border-t border-border pt-3">
+        <View className="max-w-full flex-row flex-wrap gap-1.5">
           {badges.map((badge) => (
             <Badge key={badge.label} {...badge} />
           ))}
         </View>
-        <AppText variant="meta" tone="secondary">
+        <AppText variant="meta" tone="secondary" className="max-w-full">
           {origin}
         </AppText>
       </View>
