@@ -16,6 +16,7 @@ export const reports = {
     showTimestamps: 'Show time taken',
     showLocation: 'Show location',
     showEvidenceRecord: 'Add evidence record',
+    evidenceRecordDescription: 'Lists who took each photo, and when',
     showPairs: 'Add before and after',
     pairCount_one: '{{count}} pair, side by side',
     pairCount_other: '{{count}} pairs, side by side',

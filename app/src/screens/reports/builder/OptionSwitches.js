@@ -14,10 +14,13 @@ export default function OptionSwitches({ options, pairCount, onChange }) {
   }
 
   return (
-    <View className="-my-1.5">
+    <View className="-my-1 gap-0.5">
       <SwitchRow {...getSwitchProps('showTimestamps')} />
       <SwitchRow {...getSwitchProps('showLocation')} />
-      <SwitchRow {...getSwitchProps('showEvidenceRecord')} />
+      <SwitchRow
+        {...getSwitchProps('showEvidenceRecord')}
+        description={t('reports.builder.evidenceRecordDescription')}
+      />
       {pairCount > 0 && (
         <SwitchRow
           {...getSwitchProps('showPairs')}
