@@ -110,6 +110,15 @@ describe('preparing a report', () => {
     expect(await draft).toMatchObject({ isSynced: false });
   });
 
+  it('estimates the size of the PDF to within 15 %', async () => {
+    const { device, projectId } = await createProjectWithPhotos({ photos: Array(60).fill({ caption: 'As found.' }) });
+    const { images } = await device.getServices().reports.prepareReport({ projectId });
+
+    const { bytes } = await createReport(device, projectId);
+
+    expect(Math.abs(images.estimatedPdfBytes - bytes.length)).toBeLessThan(0.15 * bytes.length);
+  });
+
   it('refuses 201 photos', async () => {
     const { device, projectId } = await createProjectWithPhotos();
     device.controls.setAirplaneMode(true);

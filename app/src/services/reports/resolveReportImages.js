@@ -9,7 +9,7 @@ export const EMAIL_LIMIT_BYTES = 10_000_000;
 
 // Measured allowances for the embedded fonts, and for the text and lines that a photo adds.
 const BASE_PDF_BYTES = 60_000;
-const PDF_BYTES_PER_PHOTO = 1500;
+const PDF_BYTES_PER_PHOTO = 3000;
 
 const DOWNLOAD_CONCURRENCY = 4;
 const FALLBACK_SIZES = { large: 'small', small: 'large' };
