@@ -3,7 +3,10 @@ import { useBottomOffsets } from '../hooks/useBottomOffsets.js';
 import AppText from './AppText.js';
 import { useToastClearance } from './useToastClearance.js';
 
-/** A row of buttons above the home bar; give each `className="flex-1"`. `isNarrow` matches a form's column. */
+/**
+ * A row of buttons above the home bar. `isNarrow` matches a form's column. Give a single button `flex-1`, and each of
+ * two `shrink grow`, so that they stack when a label would otherwise wrap.
+ */
 export default function BottomBar({ note, isNarrow = false, children }) {
   const { aboveHomeBar } = useBottomOffsets();
   const handleLayout = useToastClearance();
@@ -19,7 +22,7 @@ export default function BottomBar({ note, isNarrow = false, children }) {
             {note}
           </AppText>
         )}
-        <View className="flex-row gap-2.5">{children}</View>
+        <View className="flex-row flex-wrap gap-2.5">{children}</View>
       </View>
     </View>
   );

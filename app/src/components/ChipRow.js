@@ -8,7 +8,7 @@ export default function ChipRow({ children, ...viewProps }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="items-center gap-2 px-gutter"
+        contentContainerClassName="grow items-center gap-1.5 px-gutter"
       >
         {children}
       </ScrollView>

@@ -21,13 +21,13 @@ export default function SaveAndShareBar({ savedMessage, onSave, onShare }) {
         variant="secondary"
         label={t('common.saveToDevice')}
         onPress={() => runAction(saveFile)}
-        className="shrink grow"
+        className="shrink grow !px-2"
       />
       <Button
         label={t('common.share')}
         icon="share-outline"
         onPress={(event) => runAction(() => onShare(getShareAnchor(event)))}
-        className="grow"
+        className="shrink grow !px-2"
       />
     </BottomBar>
   );
