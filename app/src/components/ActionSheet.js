@@ -1,8 +1,8 @@
 import { Pressable, View } from 'react-native';
 import { useCloseSheet } from '../hooks/useCloseSheet.js';
 import AppText from './AppText.js';
-import Icon from './Icon.js';
 import IconTile from './IconTile.js';
+import SelectionMark from './SelectionMark.js';
 import Sheet from './Sheet.js';
 
 function ActionRow({ action }) {
@@ -28,9 +28,9 @@ function ActionRow({ action }) {
           </AppText>
         )}
       </View>
-      {isSelected && (
+      {isSelected !== undefined && (
         <View className="w-11 items-center">
-          <Icon name="checkmark-circle" size={24} tone="link" />
+          <SelectionMark isSelected={isSelected} />
         </View>
       )}
     </Pressable>

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import FormField from '../../../components/FormField.js';
 import FormScreen from '../../../components/FormScreen.js';
-import Icon from '../../../components/Icon.js';
 import ListRow from '../../../components/ListRow.js';
 import OfflineBanner from '../../../components/OfflineBanner.js';
 import SectionLabel from '../../../components/SectionLabel.js';
+import SelectionMark from '../../../components/SelectionMark.js';
 import { EMAIL_INPUT_PROPS } from '../../../constants/inputProps.js';
 import { ROLE_ICONS } from '../../../constants/roleIcons.js';
 import { useActor } from '../../../hooks/useActor.js';
@@ -37,13 +37,7 @@ function RoleField({ control }) {
             icon={ROLE_ICONS[role]}
             title={t(`common.roles.${role}`)}
             subtitle={t(`team.roleDescriptions.${role}`)}
-            right={
-              <Icon
-                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                size={24}
-                tone={isSelected ? 'link' : 'muted'}
-              />
-            }
+            right={<SelectionMark isSelected={isSelected} />}
             onPress={() => onChange(role)}
           />
         );
