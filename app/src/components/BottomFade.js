@@ -13,7 +13,7 @@ export default function BottomFade({ height }) {
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={colours.page} stopOpacity="0" />
-            <Stop offset="0.5" stopColor={colours.page} stopOpacity="1" />
+            <Stop offset="0.2" stopColor={colours.page} stopOpacity="1" />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />

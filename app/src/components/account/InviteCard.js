@@ -51,7 +51,7 @@ export default function InviteCard({ invite }) {
           accessibilityLabel={t('settings.invite.declineLabel', { company })}
           isDisabled={isRunning}
           onPress={handleDecline}
-          className="flex-1 border border-border"
+          className="flex-1 !bg-tile"
         />
         <Button
           label={t('settings.invite.accept')}
