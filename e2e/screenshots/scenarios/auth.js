@@ -87,7 +87,7 @@ export const scenarios = [
   },
   {
     name: 'session-removed',
-    variants: ['phone', 'tablet', 'narrow'],
+    variants: ALL_VARIANTS,
     async run({ device, page }) {
       await removeEngineerWithPendingPhotos(device, 2);
       await getButton(page, 'Save photos').waitFor();

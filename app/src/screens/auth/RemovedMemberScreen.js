@@ -22,11 +22,12 @@ export default function RemovedMemberScreen() {
 
   return (
     <Screen>
-      <ScrollColumn bottomOffset={0}>
+      <ScrollColumn bottomOffset={0} className="justify-center">
         <EmptyState
           icon="person-remove-outline"
           title={t('auth.removed.title', { company: notice.workspaceName })}
           message={t('auth.removed.message')}
+          className="!grow-0"
         />
         {work && (
           <Banner
@@ -42,7 +43,7 @@ export default function RemovedMemberScreen() {
           variant={hasPhotos ? 'secondary' : 'primary'}
           label={t('common.continue')}
           onPress={() => runAction(session.dismissRemovalNotice)}
-          className="shrink grow"
+          className="shrink grow !px-2"
         />
         {hasPhotos && (
           <Button
@@ -50,7 +51,7 @@ export default function RemovedMemberScreen() {
             label={t('auth.removed.savePhotos')}
             isLoading={isSaving}
             onPress={savePhotos}
-            className="shrink grow"
+            className="shrink grow !px-2"
           />
         )}
       </BottomBar>

@@ -1,4 +1,5 @@
 import { emailSchema } from '@workmark/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -17,8 +18,10 @@ import { getErrorMessage } from '../../i18n/getErrorMessage.js';
 import SignInIllustration from './SignInIllustration.js';
 import Wordmark from './Wordmark.js';
 
-// Below this window height the illustration would push the button off the screen.
-const ILLUSTRATION_MIN_HEIGHT = 760;
+// The tagline and introduction, which are measured because they grow with the text size setting.
+const DEFAULT_TEXT_HEIGHT = 138;
+// The rest of the screen with its illustration. With less room, the illustration would push the button out of view.
+const ILLUSTRATED_LAYOUT_HEIGHT = 640;
 
 const signInSchema = z.object({ email: emailSchema });
 
@@ -27,6 +30,8 @@ export default function SignInScreen({ navigation }) {
   const { session } = useAppServices();
   const expiredEmail = useSession((state) => state.expiredEmail);
   const { height, isTablet } = useLayout();
+  const [textHeight, setTextHeight] = useState(DEFAULT_TEXT_HEIGHT);
+  const hasIllustration = !expiredEmail && height >= ILLUSTRATED_LAYOUT_HEIGHT + textHeight;
   const { control, formState, handleSubmit, setError } = useAppForm({
     schema: signInSchema,
     defaultValues: { email: expiredEmail ?? '' },
@@ -54,15 +59,18 @@ export default function SignInScreen({ navigation }) {
               className="my-3"
             />
           )}
-          {!expiredEmail && height >= ILLUSTRATION_MIN_HEIGHT && <SignInIllustration />}
-          <AppText role="heading" variant="largeTitle" className="mt-2">
-            {t('auth.tagline')}
-          </AppText>
-          <AppText tone="secondary">{t('auth.introduction')}</AppText>
+          {hasIllustration && <SignInIllustration />}
+          <View className="gap-4 pt-2" onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}>
+            <AppText role="heading" variant="largeTitle">
+              {t('auth.tagline')}
+            </AppText>
+            <AppText tone="secondary">{t('auth.introduction')}</AppText>
+          </View>
           <FormField
             control={control}
             name="email"
             label={t('auth.email')}
+            placeholder={t('auth.emailPlaceholder')}
             enterKeyHint="send"
             onSubmitEditing={handleSendCode}
             {...EMAIL_INPUT_PROPS}

@@ -66,6 +66,8 @@ export default function WelcomeSheet() {
         name="name"
         label={t('auth.setup.userName')}
         hint={t('auth.setup.userNameHint')}
+        icon="person-outline"
+        placeholder={t('auth.setup.userNamePlaceholder')}
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="done"

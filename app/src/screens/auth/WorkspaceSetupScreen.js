@@ -40,6 +40,7 @@ export default function WorkspaceSetupScreen() {
 
   return (
     <FormScreen
+      title={hasInvites ? null : t('auth.step', { number: 1 })}
       headerLeft={null}
       headerRight={<AccountMenu email={user.email} />}
       submitLabel={t('auth.setup.submit')}
@@ -64,6 +65,8 @@ export default function WorkspaceSetupScreen() {
         control={form.control}
         name="name"
         label={t('auth.setup.companyName')}
+        icon="briefcase-outline"
+        placeholder={t('auth.setup.companyNamePlaceholder')}
         autoCapitalize="words"
         textContentType="organizationName"
         className="mt-1"
@@ -74,6 +77,8 @@ export default function WorkspaceSetupScreen() {
         name="userName"
         label={t('auth.setup.userName')}
         hint={t('auth.setup.userNameHint')}
+        icon="person-outline"
+        placeholder={t('auth.setup.userNamePlaceholder')}
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="done"

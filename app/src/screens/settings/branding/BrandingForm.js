@@ -59,7 +59,7 @@ export default function BrandingForm({ isOnboarding }) {
 
   return (
     <FormScreen
-      title={t('branding.title')}
+      title={isOnboarding ? t('auth.step', { number: 2 }) : t('branding.title')}
       headerLeft={isOnboarding ? null : undefined}
       headerRight={
         isOnboarding && <Button variant="link" label={t('branding.skip')} onPress={() => navigation.goBack()} />
