@@ -33,6 +33,7 @@ export default function AddressFields({ form, namePrefix = '' }) {
         <FormField
           {...getFieldProps('town')}
           {...getNextFieldProps(form, `${namePrefix}postcode`)}
+          placeholder={t('customers.site.townPlaceholder')}
           className="flex-1"
         />
         <FormField

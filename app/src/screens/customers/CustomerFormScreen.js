@@ -57,6 +57,7 @@ export default function CustomerFormScreen({ navigation, route }) {
       <FormField
         {...getFieldProps('name')}
         {...getNextFieldProps(form, 'contactName')}
+        icon="people-outline"
         placeholder={t('customers.form.namePlaceholder')}
         autoCapitalize="words"
         autoCorrect={false}
