@@ -38,6 +38,7 @@ export default function NameForm({ title, introduction, savedMessage, schema, cu
         autoCapitalize="words"
         enterKeyHint="done"
         onSubmitEditing={handleSave}
+        className="mt-1"
         {...fieldProps}
       />
     </FormScreen>

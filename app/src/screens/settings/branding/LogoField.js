@@ -10,7 +10,7 @@ import ListRow from '../../../components/ListRow.js';
 function LogoThumbnail({ uri }) {
   if (!uri) return <IconTile icon="image-outline" />;
   return (
-    <View className="h-11 w-11 overflow-hidden rounded-thumbnail border border-border bg-paper">
+    <View className="h-12 w-[72px] rounded-thumbnail border border-border bg-paper p-1">
       <Image source={{ uri }} contentFit="contain" cachePolicy="memory" style={{ flex: 1 }} alt="" />
     </View>
   );

@@ -30,9 +30,11 @@ export default function MemberRow({ member, onPress }) {
       subtitle={subtitle}
       subtitleTone={isExpired ? 'danger-ink' : 'secondary'}
       accessibilityLabel={`${title}, ${role}, ${subtitle}`}
+      icon={member.status === 'invited' ? 'mail-outline' : null}
       left={<Avatar name={name} />}
-      right={<Badge label={role} tone={member.role === 'owner' ? 'warning' : 'neutral'} />}
       onPress={onPress}
-    />
+    >
+      <Badge label={role} tone={member.role === 'owner' ? 'warning' : 'neutral'} className="mt-1 self-start" />
+    </ListRow>
   );
 }
