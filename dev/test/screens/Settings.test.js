@@ -1,5 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { createMemberDevice, createOwnerDevice, createTestEmail, renderApp } from './support/renderApp.js';
+import { createEmail } from '@workmark/server/test/support/testClient.js';
+import { createMemberDevice, createOwnerDevice, navigate, renderApp } from './support/renderApp.js';
 import { fillFields, findButton, pressButton } from './support/userActions.js';
 
 const UPLOAD_FAILURE = { uploadState: 'failed', uploadAttempts: 10, errorCode: 'storage_unavailable' };
@@ -164,7 +165,7 @@ describe('Branding', () => {
 describe('Team', () => {
   async function openInviteMenu() {
     const device = await createOwnerDevice();
-    const email = createTestEmail();
+    const email = createEmail();
     await device.getServices().team.inviteMember({ email, role: 'engineer' });
     await renderApp(device, { route: 'Team' });
     await pressButton(/Invite ends/);
@@ -267,6 +268,19 @@ describe('Uploads', () => {
 });
 
 describe('Storage', () => {
+  it('offers to free a photo that has uploaded since the last sync', async () => {
+    const device = await createOwnerDevice();
+    await renderApp(device);
+    const { sync, uploads } = device.getServices();
+    await device.capturePhoto(await device.createProject());
+    await sync.syncNow();
+    await uploads.waitUntilIdle();
+
+    await navigate('Storage');
+
+    expect(await findButton('Free up space')).toBeOnTheScreen();
+  });
+
   it('frees uploaded files and keeps pending ones', async () => {
     const device = await createOwnerDevice();
     const projectId = await device.createProject();

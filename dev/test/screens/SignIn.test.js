@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createOwnerDevice, createTestDevice, createTestEmail, getSignInCode, renderApp } from './support/renderApp.js';
+import { createEmail } from '@workmark/server/test/support/testClient.js';
+import { createOwnerDevice, createTestDevice, getSignInCode, renderApp } from './support/renderApp.js';
 import { fillFields, pressButton } from './support/userActions.js';
 
 async function requestCode(device) {
-  const email = createTestEmail();
+  const email = createEmail();
   await renderApp(device);
   await fillFields({ 'E-mail': email });
   await pressButton('Send code');
@@ -17,7 +18,7 @@ function pasteCode(text) {
 
 async function renderWorkspaceSetup() {
   const device = await createTestDevice();
-  await device.signIn(createTestEmail());
+  await device.signIn(createEmail());
   await renderApp(device);
   return device;
 }
@@ -95,7 +96,7 @@ describe('launch', () => {
 
 describe('the welcome sheet', () => {
   async function renderWelcomeSheet() {
-    const email = createTestEmail();
+    const email = createEmail();
     const owner = await createOwnerDevice();
     await owner.getServices().team.inviteMember({ email, role: 'engineer' });
     const device = await createTestDevice();

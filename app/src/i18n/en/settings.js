@@ -36,7 +36,17 @@ export const settings = {
     summary: '{{work}} not uploaded',
     dismissed: 'Still here, under “This device”',
   },
-  appearance: { title: 'Appearance', system: 'Same as device', light: 'Light', dark: 'Dark' },
+  appearance: {
+    title: 'Appearance',
+    system: 'Same as device',
+    light: 'Light',
+    dark: 'Dark',
+    descriptions: {
+      system: 'Follows your device’s setting',
+      light: 'Easiest to read in sunlight',
+      dark: 'Less glare in lofts and cellars',
+    },
+  },
   storage: {
     title: 'Storage',
     hint: 'Photos and reports on this device',
@@ -49,6 +59,7 @@ export const settings = {
       'Freeing up space only removes files the server has confirmed. They download again when you need them.',
     loadFailed: 'We couldn’t work out how much space your photos and reports take up.',
     freeUp: 'Free up space',
+    nothingToFree: 'Nothing to free up',
     confirmTitle: 'Free up {{size}}?',
     confirmMessage:
       'You’ll need a connection to open those photos and reports again. Anything not yet uploaded stays on this device.',

@@ -57,6 +57,7 @@ function AppearanceRow() {
 
   const options = Object.entries(APPEARANCE_ICONS).map(([appearance, icon]) => ({
     label: t(`settings.appearance.${appearance}`),
+    description: t(`settings.appearance.descriptions.${appearance}`),
     icon,
     isSelected: appearance === currentAppearance,
     onPress: () => runAction(() => settings.update({ appearance })),

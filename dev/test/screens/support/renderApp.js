@@ -7,8 +7,6 @@ import { Dimensions, Modal, View } from 'react-native';
 import { createDeviceDriver } from '../../../src/testing/createDeviceDriver.js';
 import { createFakeViews } from './createFakeViews.js';
 
-export { createEmail as createTestEmail };
-
 const { createNodePlatform, startServerProcess } = globalThis.nodeHost;
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
