@@ -9,10 +9,8 @@ const MAX_HEADLINE_LENGTH = 45;
 
 function SummaryLine({ icon, text }) {
   return (
-    <View className="flex-row gap-1.5">
-      <View className="pt-px">
-        <Icon name={icon} size={15} tone="secondary" />
-      </View>
+    <View className="flex-row items-center gap-1.5">
+      <Icon name={icon} size={15} tone="secondary" />
       <AppText variant="meta" tone="secondary" numberOfLines={2} className="flex-1">
         {text}
       </AppText>

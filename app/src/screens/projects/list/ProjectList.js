@@ -50,6 +50,7 @@ export default function ProjectList({ projectIndex, selectedId, onOpenProject })
             label={t(`common.statuses.${status}`)}
             count={hasProjects ? matchesByStatus[status].length : undefined}
             isSelected={status === selectedStatus}
+            isStretched
             onPress={() => setSelectedStatus(status)}
           />
         ))}
