@@ -5,9 +5,9 @@ import { Pressable, View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
 import Card from '../../../components/Card.js';
-import Icon from '../../../components/Icon.js';
 import AddressFields from '../../../components/records/AddressFields.js';
 import SectionLabel from '../../../components/SectionLabel.js';
+import SelectionMark from '../../../components/SelectionMark.js';
 import { useRecords } from '../../../hooks/useRecords.js';
 import { formatAddress } from '../../../utils/format.js';
 import { listCustomerRecords } from '../../../utils/searchIndexes.js';
@@ -24,7 +24,7 @@ function SiteOption({ label, isSelected, onPress }) {
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-3 px-3.5 py-2 active:opacity-60"
     >
-      <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={24} tone={isSelected ? 'link' : 'muted'} />
+      <SelectionMark isSelected={isSelected} />
       <AppText variant={isSelected ? 'rowTitle' : 'small'} numberOfLines={3} className="flex-1">
         {label}
       </AppText>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import AppText from '../../../components/AppText.js';
+import SelectionMark from '../../../components/SelectionMark.js';
 
 const LAYOUTS = ['two', 'four'];
 
@@ -25,6 +26,11 @@ function LayoutCard({ layout, isSelected, onPress }) {
       <AppText variant="rowTitle" className="flex-1">
         {label}
       </AppText>
+      {isSelected && (
+        <View className="absolute -right-2 -top-2">
+          <SelectionMark isSelected />
+        </View>
+      )}
     </Pressable>
   );
 }
