@@ -4,10 +4,11 @@ import { resolveReportImages } from '../../src/services/reports/resolveReportIma
 
 // The URI of a fake rendition is its size.
 const BYTE_COUNTS_BY_URI = { large: 150_000, small: 50_000 };
+const MINIMAL_JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 
 function resolveImages({ photoCount = 1, photoFiles, ...request }) {
   const dependencies = {
-    files: { getByteCount: async (uri) => BYTE_COUNTS_BY_URI[uri] },
+    files: { getByteCount: async (uri) => BYTE_COUNTS_BY_URI[uri], readBytes: async () => MINIMAL_JPEG_BYTES },
     photoFiles: {
       getImageUri: async (_photo, size) => size,
       getLocalImageUri: async () => null,
