@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { LIMITS } from '@workmark/domain';
 import { createEmail } from '@workmark/server/test/support/testClient.js';
 import { createMemberDevice, createOwnerDevice, navigate, renderApp } from './support/renderApp.js';
 import { fillFields, findButton, pressButton } from './support/userActions.js';
@@ -42,6 +44,17 @@ describe('Settings', () => {
     await pressButton('Leave');
 
     expect(await screen.findByRole('heading', { name: 'Set up your company' })).toBeOnTheScreen();
+  });
+
+  it('says before a sign-out that an overlong caption has not uploaded', async () => {
+    const device = await createOwnerDevice();
+    const overlongText = 'x'.repeat(LIMITS.captionLength + 1);
+    await device.getServices().store.setPreference('overlongCaptions', { [randomUUID()]: overlongText });
+    await renderApp(device, { route: 'Settings' });
+
+    await pressButton(/^Sign out/);
+
+    expect(await screen.findByText(/^1 caption is too long to upload/)).toBeOnTheScreen();
   });
 
   it('declines an invite to a second company', async () => {

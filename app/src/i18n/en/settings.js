@@ -73,6 +73,10 @@ export const settings = {
       'Everything has been uploaded. Your projects and photos will be cleared from this device until you sign in again.',
     pendingMessage:
       'Not uploaded yet: {{work}}. This work stays safe on this device and will upload when you sign in again as {{email}}.',
+    overlongCaptionMessage_one:
+      '1 caption is too long to upload. It stays on this device, for you to shorten when you sign in again. Everything else has been uploaded and will be cleared from this device.',
+    overlongCaptionMessage_other:
+      '{{count}} captions are too long to upload. They stay on this device, for you to shorten when you sign in again. Everything else has been uploaded and will be cleared from this device.',
   },
   leave: {
     label: 'Leave company',

@@ -16,7 +16,7 @@ import { useRecords } from '../../hooks/useRecords.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useWorkspaceServices } from '../../hooks/useWorkspaceServices.js';
 import { describePendingWork } from '../../i18n/describePendingWork.js';
-import { sumPendingWork } from './account/sumPendingWork.js';
+import { getSignOutMessage } from './account/getSignOutMessage.js';
 import { getOwnership } from './team/teamMembers.js';
 import { useMembers } from './team/useMembers.js';
 
@@ -60,10 +60,9 @@ export default function AccountSection() {
   const pendingWork = usePendingWork();
 
   function handleSignOut() {
-    const work = describePendingWork(sumPendingWork(session));
     requestConfirmation({
       title: t('settings.signOut.title'),
-      message: t(work ? 'settings.signOut.pendingMessage' : 'settings.signOut.message', { work, email }),
+      message: getSignOutMessage(session, email),
       confirmLabel: t('settings.signOut.label'),
       onConfirm: () => runAction(session.signOut),
     });
