@@ -53,7 +53,7 @@ export default function TextField({
       </View>
       <View className={`flex-row items-center rounded-input border-2 bg-fill ${getBorderClass(error, isFocused)}`}>
         {icon && (
-          <View className="-mr-0.5 pl-3">
+          <View className={`-mr-0.5 pl-3 ${multiline ? 'self-start pt-3' : ''}`}>
             <Icon name={icon} size={18} />
           </View>
         )}

@@ -82,7 +82,7 @@ export default function BrandingForm({ isOnboarding }) {
         autoCapitalize="words"
         autoComplete="street-address"
         characterLimit={LIMITS.lineLength}
-        {...getNextFieldProps(form, 'phone')}
+        multiline
       />
       <FormField
         {...getFieldProps('phone')}
