@@ -1,9 +1,15 @@
 // The records that several scenario files show.
 import { randomUUID } from 'node:crypto';
 import { buildReportFields } from '@workmark/domain/test/factories.js';
+import { getScenePath } from '../../dev/src/scenes/renderScenes.js';
 
-export function buildPhotos(countsByStage) {
-  return Object.entries(countsByStage).flatMap(([stage, count]) => Array.from({ length: count }, () => ({ stage })));
+/** Returns one photo for each scene name in `scenesByStage`. */
+export async function buildPhotos(scenesByStage) {
+  const photos = [];
+  for (const [stage, scenes] of Object.entries(scenesByStage)) {
+    for (const scene of scenes) photos.push({ stage, imagePath: await getScenePath(scene) });
+  }
+  return photos;
 }
 
 export const BRANDING = {
@@ -28,9 +34,16 @@ export const KITCHEN_PROJECT = {
   jobDetails: 'Replace kitchen ring and lighting circuits. Fit six double sockets and a cooker isolator.',
   notes: 'Key safe by the side gate. Dog in the garden.',
   photos: [
-    ...buildPhotos({ before: 3, during: 3 }),
-    { stage: 'defect', caption: 'Leaking trap under the sink' },
-    { stage: 'defect', includeInReport: false },
+    ...(await buildPhotos({
+      before: ['consumer-unit-before', 'kitchen-socket-before', 'cracked-wall-before'],
+      during: ['cracked-wall-after', 'kitchen-socket-after', 'consumer-unit-after'],
+    })),
+    {
+      stage: 'defect',
+      caption: 'Scorched socket behind the kettle',
+      imagePath: await getScenePath('kitchen-socket-before'),
+    },
+    { stage: 'defect', includeInReport: false, imagePath: await getScenePath('consumer-unit-before') },
   ],
 };
 
@@ -40,14 +53,14 @@ export const LETTINGS_PROJECTS = [
     reference: 'P-0036',
     customer: LETTINGS_CUSTOMER,
     site: { line1: '27 Victoria Terrace', town: 'Leeds', postcode: 'LS6 1DL' },
-    photos: buildPhotos({ completed: 1 }),
+    photos: await buildPhotos({ completed: ['boiler-after'] }),
   },
   {
     title: 'Leak above flat 2',
     reference: 'P-0041',
     customer: LETTINGS_CUSTOMER,
     site: { line1: '8 Canal Wharf', line2: 'Flat 2', town: 'Leeds', postcode: 'LS11 5PS' },
-    photos: buildPhotos({ before: 2, defect: 1 }),
+    photos: await buildPhotos({ before: ['sink-trap-before', 'cracked-wall-before'], defect: ['sink-trap-before'] }),
   },
 ];
 
@@ -64,7 +77,12 @@ export const OTHER_PROJECTS = [
     reference: 'P-0039',
     customer: { name: 'Mill Lane Bakery', phone: '01632 960 118' },
     site: { line1: '5 Kirkgate', town: 'Otley', postcode: 'LS21 3HJ' },
-    photos: buildPhotos({ before: 1, during: 1, after: 1, completed: 1 }),
+    photos: await buildPhotos({
+      before: ['consumer-unit-before'],
+      during: ['cracked-wall-after'],
+      after: ['kitchen-socket-after'],
+      completed: ['consumer-unit-after'],
+    }),
   },
 ];
 
@@ -79,7 +97,7 @@ export const LONG_TEXT_PROJECT = {
     email: 'planned.maintenance.department@harrogate-and-knaresborough.example',
   },
   site: { line1: 'The Old Coach House, 148 Upper Wetherby Road', town: 'Sutton-under-Whitestonecliffe' },
-  photos: buildPhotos({ before: 2 }),
+  photos: await buildPhotos({ before: ['consumer-unit-before', 'kitchen-socket-before'] }),
 };
 
 export function addReport(owner, { id: projectId, title, photos }) {

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { MARKUP_LIMITS } from '@workmark/domain';
 import { chooseMenuAction, getButton } from '../../support/controls.js';
 import { expect } from '../../support/fixtures.js';
 import { addMarkupText, drawShape, openPhoto } from '../../support/photoSteps.js';
 import { MARKUP, startInPhoto, startWithPhotos } from '../photoSeeds.js';
+import { buildPhotos } from '../projectSeeds.js';
 import { ALL_VARIANTS } from '../variants.js';
 
 /** Opens the first photo, which is paired, before its image has been downloaded. */
@@ -22,6 +24,11 @@ async function startInCompare(device) {
   await startInPhoto(device, { isPaired: true });
   await device.page.getByRole('button', { name: /^Compare before and after/ }).click();
   await expect(device.page.getByRole('slider').locator('img')).toHaveCount(2);
+}
+
+async function showSideBySide(page) {
+  await page.getByRole('radio', { name: 'Side by side' }).click();
+  await page.getByRole('img', { name: 'After', exact: true }).locator('img').waitFor();
 }
 
 export const scenarios = [
@@ -54,14 +61,38 @@ export const scenarios = [
       await page.getByText('Undo one to add another').waitFor();
     },
   },
+  {
+    name: 'markup-toast',
+    async run({ device, page }) {
+      await startInMarkup(device, null);
+      await drawShape(page, 'Arrow', [0.8, 0.2], [0.6, 0.4]);
+      await device.setSwitches({ storage: 'full' });
+      await page.getByRole('button', { name: /^Save/ }).click();
+      await page.getByTestId('toast-frame').waitFor();
+    },
+  },
   { name: 'compare-main', variants: ALL_VARIANTS, run: ({ device }) => startInCompare(device) },
   {
     name: 'compare-side-by-side',
     variants: ['phone', 'tablet'],
     async run({ device, page }) {
       await startInCompare(device);
-      await page.getByRole('radio', { name: 'Side by side' }).click();
-      await page.getByRole('img', { name: 'After', exact: true }).locator('img').waitFor();
+      await showSideBySide(page);
+    },
+  },
+  {
+    name: 'compare-side-by-side-landscape',
+    async run({ device, page }) {
+      const beforePhotoId = randomUUID();
+      const [before, after] = await buildPhotos({ before: ['kitchen-socket-before'], after: ['kitchen-socket-after'] });
+      const photos = [
+        { ...before, id: beforePhotoId, caption: 'Scorched socket behind the kettle' },
+        { ...after, beforePhotoId, caption: 'New socket, wiring tested' },
+      ];
+      await device.startSignedIn({ projects: [{ photos }] });
+      await openPhoto(device);
+      await page.getByRole('button', { name: /^Compare before and after/ }).click();
+      await showSideBySide(page);
     },
   },
   {

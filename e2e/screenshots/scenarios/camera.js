@@ -104,6 +104,15 @@ export const scenarios = [
     },
   },
   {
+    name: 'camera-toast',
+    async run({ device, page }) {
+      await startInCamera(device);
+      await takePhotoAsDiskFills(device);
+      await getButton(page, 'Try again').click();
+      await page.getByTestId('toast-frame').waitFor();
+    },
+  },
+  {
     name: 'camera-caption',
     async run({ device, page }) {
       await startInCamera(device);

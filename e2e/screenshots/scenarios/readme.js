@@ -1,11 +1,10 @@
 // The four screens in docs/screenshots.png.
-import { getScenePath } from '../../../dev/src/scenes/renderScenes.js';
 import { openSettingsRow } from '../../support/accountSteps.js';
 import { getButton, getTextbox, waitForText } from '../../support/controls.js';
 import { PROJECT_TITLE } from '../../support/createCompany.js';
 import { createLogoFile } from '../../support/imageFiles.js';
 import { generateReport, openBuilder } from '../../support/reportSteps.js';
-import { BRANDING, KITCHEN_PROJECT, LETTINGS_PROJECTS, OTHER_PROJECTS } from '../projectSeeds.js';
+import { BRANDING, buildPhotos, KITCHEN_PROJECT, LETTINGS_PROJECTS, OTHER_PROJECTS } from '../projectSeeds.js';
 
 const SUMMARY =
   'We replaced the fuse box with a metal consumer unit and rewired the kitchen ring. One socket had overheated at a loose terminal and has been replaced. Every circuit passed its tests.';
@@ -13,45 +12,41 @@ const SUMMARY =
 const MAIN_PROJECT = {
   ...KITCHEN_PROJECT,
   customer: { name: 'Claire Bennett' },
-  scenesByStage: {
+  photos: await buildPhotos({
     before: ['consumer-unit-before', 'boiler-before', 'cracked-wall-before'],
     defect: ['kitchen-socket-before', 'sink-trap-before'],
     after: ['kitchen-socket-after', 'boiler-after', 'consumer-unit-after'],
-  },
+  }),
 };
 
 const EARLIER_PROJECTS = [
   {
     ...LETTINGS_PROJECTS[0],
     title: 'Hallway replastering',
-    scenesByStage: { before: ['cracked-wall-before'], completed: ['cracked-wall-after'] },
+    photos: await buildPhotos({ before: ['cracked-wall-before'], completed: ['cracked-wall-after'] }),
   },
   {
     ...OTHER_PROJECTS[1],
     title: 'Roof survey for solar',
-    scenesByStage: { defect: ['roof-tiles-before'], completed: ['roof-tiles-after'] },
+    photos: await buildPhotos({ defect: ['roof-tiles-before'], completed: ['roof-tiles-after'] }),
   },
   {
     ...OTHER_PROJECTS[2],
     title: 'Boiler and controls',
-    scenesByStage: { before: ['boiler-before'], during: ['boiler-before', 'boiler-after'], after: ['boiler-after'] },
+    photos: await buildPhotos({
+      before: ['boiler-before'],
+      during: ['boiler-before', 'boiler-after'],
+      after: ['boiler-after'],
+    }),
   },
   {
     ...LETTINGS_PROJECTS[1],
-    scenesByStage: { before: ['sink-trap-before', 'cracked-wall-before'], defect: ['sink-trap-before'] },
+    photos: await buildPhotos({ before: ['sink-trap-before', 'cracked-wall-before'], defect: ['sink-trap-before'] }),
   },
 ];
 
-async function buildProject({ scenesByStage, ...fields }) {
-  const photos = [];
-  for (const [stage, scenes] of Object.entries(scenesByStage)) {
-    for (const scene of scenes) photos.push({ stage, imagePath: await getScenePath(scene) });
-  }
-  return { ...fields, photos };
-}
-
 async function startWithProjects(device, projects) {
-  await device.startSignedIn({ branding: BRANDING, projects: await Promise.all(projects.map(buildProject)) });
+  await device.startSignedIn({ branding: BRANDING, projects });
 }
 
 export const scenarios = [

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { buildCapture, buildReportFields } from '@workmark/domain/test/factories.js';
 import { getScenePath } from '../../../dev/src/scenes/renderScenes.js';
-import { getButton, waitForText } from '../../support/controls.js';
+import { chooseMenuAction, getButton, waitForText } from '../../support/controls.js';
 import { expect } from '../../support/fixtures.js';
+import { openPhoto } from '../../support/photoSteps.js';
 import { fillSignOff, generateReport, openBuilder, stallPrinter } from '../../support/reportSteps.js';
 import { startSync } from '../../support/syncSteps.js';
 import { createLoadScenarios, stallDownloads } from '../loadStates.js';
@@ -12,7 +13,7 @@ import { ALL_VARIANTS } from '../variants.js';
 const PHOTOS = [
   { stage: 'before', imagePath: await getScenePath('consumer-unit-before') },
   { stage: 'before', imagePath: await getScenePath('cracked-wall-before') },
-  { stage: 'before', imagePath: await getScenePath('boiler-before') },
+  { stage: 'before', imagePath: await getScenePath('kitchen-socket-before') },
   { stage: 'defect', imagePath: await getScenePath('kitchen-socket-before') },
   { stage: 'during', imagePath: await getScenePath('cracked-wall-after') },
   { stage: 'after', imagePath: await getScenePath('consumer-unit-after') },
@@ -126,6 +127,19 @@ export const scenarios = [
       await fillSignOff(page, 'Jane Sample');
       await getButton(page, 'Add signature').click();
       await getButton(page, 'Remove signature').evaluate((button) => button.scrollIntoView());
+    },
+  },
+  {
+    name: 'report-builder-toast',
+    async run({ device, page }) {
+      await device.startSignedIn({ projects: [{ photos: PHOTOS }] });
+      await openPhoto(device);
+      await chooseMenuAction(page, 'Photo actions', 'Delete photo');
+      await getButton(page, 'Delete').click();
+      await getButton(page, 'Back').click();
+      await getButton(page, 'Generate Report').click();
+      await waitForText(page, /fits in an e-mail/);
+      await expect(getButton(page, 'Undo')).toBeVisible();
     },
   },
   {
