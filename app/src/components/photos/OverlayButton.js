@@ -3,14 +3,13 @@ import AppText from '../AppText.js';
 import Icon from '../Icon.js';
 
 /** A labelled button that stays readable on any photo. */
-export default function OverlayButton({ label, icon, isDisabled = false, onPress, className = '' }) {
+export default function OverlayButton({ label, icon, onPress, className = '' }) {
   return (
     <Pressable
       role="button"
       aria-label={label}
-      disabled={isDisabled}
       onPress={onPress}
-      className={`min-h-11 flex-row items-center gap-1.5 rounded-full bg-scrim px-3.5 active:opacity-60 ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      className={`min-h-11 flex-row items-center gap-1.5 rounded-full bg-scrim px-3.5 active:opacity-60 ${className}`}
     >
       <Icon name={icon} size={17} tone="white" />
       <AppText variant="metaStrong" tone="white" maxFontSizeMultiplier={1.3}>
