@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState.js';
+import HomeBarFade from '../../components/HomeBarFade.js';
 import ListRow from '../../components/ListRow.js';
 import PhotoGrid from '../../components/photos/PhotoGrid.js';
 import PhotoThumbnail from '../../components/photos/PhotoThumbnail.js';
@@ -55,6 +56,7 @@ export default function PairPickerScreen({ navigation, route }) {
           />
         </>
       )}
+      <HomeBarFade />
     </Screen>
   );
 }

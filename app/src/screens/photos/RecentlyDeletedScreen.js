@@ -5,6 +5,7 @@ import Badge from '../../components/Badge.js';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import EmptyState from '../../components/EmptyState.js';
+import HomeBarFade from '../../components/HomeBarFade.js';
 import ListRow from '../../components/ListRow.js';
 import PhotoThumbnail from '../../components/photos/PhotoThumbnail.js';
 import Screen from '../../components/Screen.js';
@@ -112,6 +113,7 @@ export default function RecentlyDeletedScreen({ navigation, route }) {
           />
         </View>
       )}
+      <HomeBarFade />
     </Screen>
   );
 }

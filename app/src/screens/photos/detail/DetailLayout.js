@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import HomeBarFade from '../../../components/HomeBarFade.js';
 import ScrollColumn from '../../../components/ScrollColumn.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 
@@ -22,11 +23,14 @@ export default function DetailLayout({ viewer, isFullScreen, children }) {
     );
   }
   return (
-    <ScrollColumn className="gap-3">
-      <View className="-mx-gutter" style={{ height: Math.round(height * VIEWER_HEIGHT_RATIO) }}>
-        {viewer}
-      </View>
-      {children}
-    </ScrollColumn>
+    <>
+      <ScrollColumn className="gap-3">
+        <View className="-mx-gutter" style={{ height: Math.round(height * VIEWER_HEIGHT_RATIO) }}>
+          {viewer}
+        </View>
+        {children}
+      </ScrollColumn>
+      <HomeBarFade />
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import EmptyState from '../../../components/EmptyState.js';
+import HomeBarFade from '../../../components/HomeBarFade.js';
 import Icon from '../../../components/Icon.js';
 import ListRow from '../../../components/ListRow.js';
 import Screen from '../../../components/Screen.js';
@@ -95,6 +96,7 @@ export default function UploadsScreen() {
           ListFooterComponent={SyncFooter}
         />
       </View>
+      <HomeBarFade />
       {openGroup && (
         <RejectedChangeSheet
           records={records}
