@@ -12,7 +12,15 @@ function getBorderClass(error, isFocused) {
   return isFocused ? 'border-accent' : 'border-fill';
 }
 
-/** Other props go to the TextInput. `characterLimit` shows a counter near the limit and never truncates. */
+function getHeightClasses(multiline, isCompact) {
+  if (!multiline) return 'min-h-[46px]';
+  return `max-h-[191px] leading-[21px] ${isCompact ? 'min-h-[46px] py-3' : 'min-h-[86px] py-[11px]'}`;
+}
+
+/**
+ * Other props go to the TextInput. `characterLimit` shows a counter near the limit and never truncates.
+ * A `multiline` field starts three lines high, or one with `isCompact`, and grows with its text.
+ */
 export default function TextField({
   label,
   value,
@@ -21,6 +29,7 @@ export default function TextField({
   icon,
   characterLimit,
   multiline = false,
+  isCompact = false,
   onFocus,
   onBlur,
   className = '',
@@ -53,7 +62,7 @@ export default function TextField({
       </View>
       <View className={`flex-row items-center rounded-input border-2 bg-fill ${getBorderClass(error, isFocused)}`}>
         {icon && (
-          <View className={`-mr-0.5 pl-3 ${multiline ? 'self-start pt-3' : ''}`}>
+          <View className={`-mr-0.5 pl-3 ${multiline ? 'self-start pt-3.5' : ''}`}>
             <Icon name={icon} size={18} />
           </View>
         )}
@@ -65,7 +74,7 @@ export default function TextField({
           textAlignVertical={multiline ? 'top' : 'center'}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          className={`px-3 ${multiline ? 'max-h-[191px] min-h-[86px] py-[11px] leading-[21px]' : 'min-h-[46px]'}`}
+          className={`px-3 ${getHeightClasses(multiline, isCompact)}`}
           {...inputProps}
         />
       </View>

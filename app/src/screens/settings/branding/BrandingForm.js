@@ -83,6 +83,7 @@ export default function BrandingForm({ isOnboarding }) {
         autoComplete="street-address"
         characterLimit={LIMITS.lineLength}
         multiline
+        isCompact
       />
       <FormField
         {...getFieldProps('phone')}
