@@ -28,7 +28,7 @@ export default function Toast({ message, isError, clearance, actionLabel, onActi
         <ThemeScope scheme="dark" className="max-w-full">
           <View
             role="alert"
-            className="max-w-form flex-row items-center gap-2.5 rounded-card border border-border bg-fill px-4"
+            className="max-w-form flex-row items-center gap-2.5 rounded-card border border-border bg-tile px-4"
             style={SHADOWS.floating}
           >
             <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tone={isError ? 'danger-ink' : 'success-ink'} />
