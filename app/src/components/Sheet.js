@@ -89,7 +89,7 @@ export default function Sheet({ isVisible, onClose, title, footer, isScrollable 
                 style={isScrollViewLast ? undefined : bottomPadding}
               >
                 <View className="flex-row items-center gap-3 px-gutter pb-2 pt-3.5">
-                  <AppText role="heading" variant="title" numberOfLines={3} className="flex-1">
+                  <AppText role="heading" variant="title" numberOfLines={3} className="flex-1 py-2">
                     {title}
                   </AppText>
                   <IconButton icon="close" label={t('common.close')} onPress={handleCancel} className="self-start" />

@@ -17,7 +17,7 @@ export default function SwitchRow({ label, description, value, onValueChange }) 
       aria-checked={value}
       accessibilityHint={description}
       onPress={() => onValueChange(!value)}
-      className="min-h-11 flex-row items-center gap-3 py-1 active:opacity-70"
+      className="min-h-11 flex-row items-center gap-3 py-1.5 active:opacity-70"
     >
       <View className="flex-1">
         <AppText variant="rowTitle">{label}</AppText>

@@ -60,6 +60,7 @@ export const reports = {
     prompt: 'Optional. Have the customer sign on this screen.',
     explanation: 'Your name, signature and the time are printed on this one report.',
     nameLabel: 'Customer’s name',
+    namePlaceholder: 'First and last name',
     signature: 'Signature',
     signHere: 'Sign here with your finger',
     save: 'Add signature',

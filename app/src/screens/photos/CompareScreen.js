@@ -53,7 +53,7 @@ function PhotoSummary({ photo: { annotation, capture } }) {
           {annotation.caption}
         </AppText>
       )}
-      <AppText variant="meta" tone="secondary">
+      <AppText variant="meta" tone="secondary" className="mt-auto">
         {capture.source === 'import' ? t('photos.pairs.importedAt', { time }) : time}
       </AppText>
     </Card>

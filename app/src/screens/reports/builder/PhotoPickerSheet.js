@@ -38,7 +38,7 @@ export default function PhotoPickerSheet({ photos, selectedPhotos, error, onChan
 
   return (
     <Sheet isVisible isScrollable={false} title={t('reports.photos.choosePhotos')} footer={footer} onClose={onClose}>
-      <View className="flex-row flex-wrap gap-x-2 px-gutter">
+      <View className="flex-row flex-wrap gap-x-2 px-gutter pb-1">
         <Chip label={t('common.selectAll')} icon="checkmark-done" onPress={() => selectPhotos(() => true)} />
         <Chip label={t('common.deselectAll')} icon="close" onPress={() => selectPhotos(() => false)} />
       </View>

@@ -31,7 +31,9 @@ function SignedRow({ signOff: { name, strokes, signedAt }, onRemove }) {
       }
       title={t('reports.signedBy', { name })}
       subtitle={formatDateTime(signedAt)}
-      right={<IconButton icon="trash-outline" label={t('reports.signOff.remove')} onPress={handleRemove} />}
+      right={
+        <IconButton variant="plain" icon="trash-outline" label={t('reports.signOff.remove')} onPress={handleRemove} />
+      }
     />
   );
 }

@@ -53,6 +53,8 @@ export default function SignOffSheet({ isVisible, onSign, onClose }) {
           control={control}
           name="name"
           label={t('reports.signOff.nameLabel')}
+          icon="person-outline"
+          placeholder={t('reports.signOff.namePlaceholder')}
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
