@@ -34,16 +34,14 @@ export const KITCHEN_PROJECT = {
   jobDetails: 'Replace kitchen ring and lighting circuits. Fit six double sockets and a cooker isolator.',
   notes: 'Key safe by the side gate. Dog in the garden.',
   photos: [
-    ...(await buildPhotos({
-      before: ['consumer-unit-before', 'kitchen-socket-before', 'cracked-wall-before'],
-      during: ['cracked-wall-after', 'kitchen-socket-after', 'consumer-unit-after'],
-    })),
+    ...(await buildPhotos({ before: ['consumer-unit-before', 'boiler-before', 'cracked-wall-before'] })),
     {
       stage: 'defect',
       caption: 'Scorched socket behind the kettle',
       imagePath: await getScenePath('kitchen-socket-before'),
     },
-    { stage: 'defect', includeInReport: false, imagePath: await getScenePath('consumer-unit-before') },
+    { stage: 'defect', includeInReport: false, imagePath: await getScenePath('sink-trap-before') },
+    ...(await buildPhotos({ during: ['cracked-wall-after', 'consumer-unit-after', 'kitchen-socket-after'] })),
   ],
 };
 

@@ -28,7 +28,7 @@ async function startInCompare(device) {
 
 async function showSideBySide(page) {
   await page.getByRole('radio', { name: 'Side by side' }).click();
-  await page.getByRole('img', { name: 'After', exact: true }).locator('img').waitFor();
+  await page.getByRole('img', { name: 'After', exact: true }).locator('img[src*="/large/"]').waitFor();
 }
 
 export const scenarios = [

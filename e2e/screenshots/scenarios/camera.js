@@ -11,11 +11,12 @@ async function takeShots(page, count) {
   await expect(page.getByRole('button', { name: /^Caption photo/ }).locator('img')).toHaveCount(count);
 }
 
-async function startWithOverlay(device) {
+/** The overlay is the last of `shotCount` shots. The camera's first scene is portrait and its third is landscape. */
+async function startWithOverlay(device, shotCount = 1) {
   await startInCamera(device);
-  await getButton(device.page, 'Take photo').click();
+  await getButton(device.page, 'Take photo').click({ clickCount: shotCount });
   await getButton(device.page, 'Done').click();
-  await device.page.getByRole('button', { name: /^Before photo 1/ }).click();
+  await device.page.getByRole('button', { name: `Before photo ${shotCount}` }).click();
   await device.page.getByRole('button', { name: /^Take after photo/ }).click();
   await device.page.getByTestId('before-overlay').locator('img').waitFor();
 }
@@ -49,7 +50,7 @@ export const scenarios = [
       await getButton(page, 'Flash off').click();
       await page.getByRole('switch', { name: 'Torch' }).click();
       await pinchOut(page.getByTestId('viewfinder'));
-      await getButton(page, 'Zoom out').waitFor();
+      await expect(getButton(page, 'Zoom out')).toBeEnabled();
     },
   },
   createSwitchScenario({
@@ -126,7 +127,11 @@ export const scenarios = [
       await getButton(page, 'Tested and labelled').hover();
     },
   },
-  { name: 'camera-before-overlay', variants: ['phone', 'tablet'], run: ({ device }) => startWithOverlay(device) },
+  {
+    name: 'camera-before-overlay',
+    variants: ['phone', 'tablet'],
+    run: ({ device, isTablet }) => startWithOverlay(device, isTablet ? 3 : 1),
+  },
   {
     name: 'camera-paired',
     async run({ device, page }) {

@@ -5,12 +5,18 @@ import { startSync } from '../../support/syncSteps.js';
 import { addReport, ALL_PROJECTS, LETTINGS_CUSTOMER, LETTINGS_PROJECTS, LONG_TEXT_PROJECT } from '../projectSeeds.js';
 import { ALL_VARIANTS } from '../variants.js';
 
+const OTHER_CUSTOMERS = [
+  { name: 'Oakfield House', contactName: 'Mrs Aldridge' },
+  { name: 'Park View Dental', phone: '01632 960 204' },
+  { name: 'Zoë O’Brien' },
+];
+
 export const scenarios = [
   {
     name: 'customers-list',
     variants: ALL_VARIANTS,
     async run({ device, page }) {
-      const projects = [...ALL_PROJECTS, LONG_TEXT_PROJECT].map((project) => ({ ...project, photos: [] }));
+      const projects = [...ALL_PROJECTS, LONG_TEXT_PROJECT];
       await device.startSignedIn({ projects, customers: [{ name: 'Zoë O’Brien' }] });
       await openCustomers(page);
     },
@@ -36,7 +42,10 @@ export const scenarios = [
     name: 'customer-detail-history',
     variants: ALL_VARIANTS,
     async run({ device, page }) {
-      const { owner, projects } = await device.startSignedIn({ projects: LETTINGS_PROJECTS });
+      const { owner, projects } = await device.startSignedIn({
+        projects: LETTINGS_PROJECTS,
+        customers: OTHER_CUSTOMERS,
+      });
       await addReport(owner, projects[1]);
       await startSync(page);
       await expect(getButton(page, 'Reported 1')).toBeVisible();

@@ -13,7 +13,7 @@ import { ALL_VARIANTS } from '../variants.js';
 const PHOTOS = [
   { stage: 'before', imagePath: await getScenePath('consumer-unit-before') },
   { stage: 'before', imagePath: await getScenePath('cracked-wall-before') },
-  { stage: 'before', imagePath: await getScenePath('kitchen-socket-before') },
+  { stage: 'before', imagePath: await getScenePath('boiler-before') },
   { stage: 'defect', imagePath: await getScenePath('kitchen-socket-before') },
   { stage: 'during', imagePath: await getScenePath('cracked-wall-after') },
   { stage: 'after', imagePath: await getScenePath('consumer-unit-after') },
@@ -85,6 +85,8 @@ export const scenarios = [
     async run({ device, page }) {
       await startInBuilder(device);
       await page.getByRole('button', { name: /^Choose photos/ }).click();
+      // Hovering waits for the sheet to stop moving, so that the click does not scroll the grid.
+      await getButton(page, 'Done').hover();
       await page.getByRole('checkbox', { name: 'Before photo 2' }).click();
     },
   },
