@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
-import FormField from '../../components/FormField.js';
 import ListRow from '../../components/ListRow.js';
 import Sheet from '../../components/Sheet.js';
 import SheetButton from '../../components/SheetButton.js';
@@ -14,6 +13,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useCloseSheet } from '../../hooks/useCloseSheet.js';
 import { useSession } from '../../hooks/useSession.js';
 import { getErrorMessage } from '../../i18n/getErrorMessage.js';
+import UserNameField from './UserNameField.js';
 
 function StartButton({ form, currentName }) {
   const { t } = useTranslation();
@@ -61,18 +61,7 @@ export default function WelcomeSheet() {
         subtitle={t(`team.roleDescriptions.${role}`)}
         className="mt-4"
       />
-      <FormField
-        control={form.control}
-        name="name"
-        label={t('auth.setup.userName')}
-        hint={t('auth.setup.userNameHint')}
-        icon="person-outline"
-        placeholder={t('auth.setup.userNamePlaceholder')}
-        autoCapitalize="words"
-        autoComplete="name"
-        enterKeyHint="done"
-        className="mt-4"
-      />
+      <UserNameField control={form.control} name="name" className="mt-4" />
     </Sheet>
   );
 }

@@ -15,6 +15,7 @@ import { useSession } from '../../hooks/useSession.js';
 import { useToast } from '../../hooks/useToast.js';
 import { getNextFieldProps } from '../../utils/getNextFieldProps.js';
 import AccountMenu from './AccountMenu.js';
+import UserNameField from './UserNameField.js';
 
 const setupSchema = workspaceNameSchema.extend({ userName: profileSchema.shape.name });
 
@@ -72,18 +73,7 @@ export default function WorkspaceSetupScreen() {
         className="mt-1"
         {...getNextFieldProps(form, 'userName')}
       />
-      <FormField
-        control={form.control}
-        name="userName"
-        label={t('auth.setup.userName')}
-        hint={t('auth.setup.userNameHint')}
-        icon="person-outline"
-        placeholder={t('auth.setup.userNamePlaceholder')}
-        autoCapitalize="words"
-        autoComplete="name"
-        enterKeyHint="done"
-        onSubmitEditing={handleCreate}
-      />
+      <UserNameField control={form.control} name="userName" onSubmitEditing={handleCreate} />
       <RetainedWorkRows />
       {!hasInvites && (
         <Banner
