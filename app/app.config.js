@@ -67,7 +67,7 @@ if (!Number.isInteger(buildNumber) || buildNumber < 1) {
 export default {
   name: 'Workmark',
   slug: 'workmark',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   primaryColor: ACCENT_COLOUR,
