@@ -1,6 +1,6 @@
 // Holds captions while they are typed, so that a keystroke never reaches the record store. A caption over the length
 // limit cannot be committed; it is kept in the `overlongCaptions` preference until the user shortens it.
-import { annotationSchema } from '@workmark/domain';
+import { annotationSchema, isPhotoPurged } from '@workmark/domain';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { findPhoto } from '../store/selectors.js';
@@ -9,6 +9,15 @@ const MAX_RECENT_CAPTION_COUNT = 6;
 
 export function parseCaption(text) {
   return annotationSchema.shape.caption.safeParse(text);
+}
+
+/** Removes the overlong captions of those `photos` that are purged, since no screen can shorten them. */
+export async function removePurgedCaptions(store, photos) {
+  const purgedIds = new Set(photos.filter(isPhotoPurged).map(({ id }) => id));
+  const entries = Object.entries(store.state.getState().preferences.overlongCaptions ?? {});
+  const keptEntries = entries.filter(([photoId]) => !purgedIds.has(photoId));
+  if (keptEntries.length < entries.length)
+    await store.setPreference('overlongCaptions', Object.fromEntries(keptEntries));
 }
 
 export function createCaptionDrafts(store) {

@@ -1,4 +1,5 @@
 import { AppError } from '../errors.js';
+import { removePurgedCaptions } from '../photos/createCaptionDrafts.js';
 
 const MAX_ROUND_TRIP_MS = 30_000;
 
@@ -21,6 +22,7 @@ export async function pullChanges({ api, store, photoFiles, clock }, onProgress)
     const measuredOffsetMs = measureClockOffsetMs(page.serverTime, requestedAtMs, clock.now());
     const photos = page.changes.filter(({ type }) => type === 'photo').map(({ record }) => record);
     await photoFiles.removePurgedImages(photos);
+    await removePurgedCaptions(store, photos);
     await store.storePulledPage(page, measuredOffsetMs ?? clockOffsetMs);
     if (!page.hasMore) return 'complete';
 
