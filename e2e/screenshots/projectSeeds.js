@@ -102,3 +102,5 @@ export function addReport(owner, { id: projectId, title, photos }) {
   const fields = buildReportFields({ projectId, title, photoIds: photos.map(({ id }) => id) });
   return owner.pushMutations([{ type: 'report.create', recordId: randomUUID(), fields }]);
 }
+
+export const LONG_COMPANY_NAME = 'Harrogate and District Electrical, Heating and Renewables Contractors Limited';

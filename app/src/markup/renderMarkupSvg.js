@@ -4,7 +4,7 @@ import { buildMarkupDrawing } from './buildMarkupDrawing.js';
 const OVERLAY_STYLE = 'position:absolute;top:0;left:0;width:100%;height:100%;font-weight:700';
 
 /**
- * Returns an `<svg>` that fills its positioned parent and lines up with an `object-fit: contain` image filling the
+ * Returns an `<svg>` that fills its positioned parent and lines up with a photo that is centred and fitted in the
  * same box. Returns an empty string when `markup` is null or empty.
  */
 export function renderMarkupSvg(markup, imageSize) {

@@ -45,22 +45,6 @@ describe('the evidence record', () => {
     expect(listFooterBaselines(pdf)).toHaveLength(1);
   });
 
-  it('notes each moved photo, without naming its former project or overflowing a page', async () => {
-    const { device, projectId, photoIds } = await createProjectWithPhotos({
-      project: { reference: 'P-0900' },
-      photos: Array(24).fill({}),
-    });
-    const targetProjectId = await device.createProject({ reference: 'P-0901' });
-    const { mutations } = buildMove(await device.listPhotos(projectId), targetProjectId);
-    await device.getServices().store.commit(mutations);
-
-    const pdf = await generatePdf(device, targetProjectId);
-
-    expect(pdf.text.match(/Moved from another project/g)).toHaveLength(photoIds.length);
-    expect(pdf.text).not.toContain('P-0900');
-    expect(listFooterBaselines(pdf)).toHaveLength(1);
-  });
-
   it('gives the address of the verification page as text and as a QR code', async () => {
     const { device, projectId } = await createProjectWithPhotos();
 
@@ -69,6 +53,37 @@ describe('the evidence record', () => {
     const { data, width, height } = await rasterisePage(pdf.bytes, { pageNumber: 3, scale: 2 });
     expect(pdf.pages[2].text).toContain(`${getServer().url}/verify`);
     expect(jsQR(data, width, height).data).toBe(`${getServer().url}/verify`);
+  });
+});
+
+describe('moved photos in the evidence record', () => {
+  async function generatePdfAfterMove(photoCount) {
+    const { device, projectId } = await createProjectWithPhotos({
+      project: { reference: 'P-0900' },
+      photos: Array(photoCount).fill({}),
+    });
+    const targetProjectId = await device.createProject({ reference: 'P-0901' });
+    const { mutations } = buildMove(await device.listPhotos(projectId), targetProjectId);
+    await device.getServices().store.commit(mutations);
+    return generatePdf(device, targetProjectId);
+  }
+
+  it('each have a note', async () => {
+    const pdf = await generatePdfAfterMove(2);
+
+    expect(pdf.text.match(/Moved from another project/g)).toHaveLength(2);
+  });
+
+  it('do not name their former project', async () => {
+    const pdf = await generatePdfAfterMove(1);
+
+    expect(pdf.text).not.toContain('P-0900');
+  });
+
+  it('do not overflow a page', async () => {
+    const pdf = await generatePdfAfterMove(24);
+
+    expect(listFooterBaselines(pdf)).toHaveLength(1);
   });
 });
 

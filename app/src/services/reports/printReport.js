@@ -27,7 +27,7 @@ export async function printReport(platform, { snapshot, images: { logoUri, urisB
     pdfImagesByPhotoId.set(photoId, await embedJpeg(pdf, await files.readBytes(uri)));
   }
 
-  function printInto(targetPdf, getDataUri) {
+  function appendPages(targetPdf, getDataUri) {
     async function getPageImages(page) {
       const photos = new Map();
       for (const photo of listPrintedPhotos(page)) {
@@ -39,14 +39,14 @@ export async function printReport(platform, { snapshot, images: { logoUri, urisB
     return printPages(platform, { pdf: targetPdf, snapshot, pages, getPageImages, signal, onProgress });
   }
 
-  await printInto(pdf, createProxyDataUri);
+  await appendPages(pdf, createProxyDataUri);
   const isEveryProxyReplaced = pages.every((page, pageIndex) =>
     replaceProxies(pdf.getPage(pageIndex), listPrintedPhotos(page), pdfImagesByPhotoId),
   );
   // No engine promises to keep a proxy's size. One that does not gets the photos themselves, which is slower.
   if (!isEveryProxyReplaced) {
     pdf = await createPdf(snapshot);
-    await printInto(pdf, (photo) => readDataUri('image/jpeg', urisByPhotoId.get(photo.id)));
+    await appendPages(pdf, (photo) => readDataUri('image/jpeg', urisByPhotoId.get(photo.id)));
   }
 
   return {
